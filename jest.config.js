@@ -1,0 +1,49 @@
+const { setupFiles, transform } = require('@react-native/jest-preset');
+
+// These packages ship untranspiled source or ES modules only.
+const UNTRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@?firebase/',
+  'image-meta',
+  'linebreak',
+  'lucide-react-native',
+  'p-limit',
+  'standard-navigation',
+  'yocto-queue',
+];
+
+const common = {
+  transform: { ...transform, '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join('|')})`],
+  modulePathIgnorePatterns: ['<rootDir>/.local', '<rootDir>/dist'],
+};
+
+module.exports = {
+  verbose: true,
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...common,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/{domain,functions,scripts}/**/__tests__/*.test.ts'],
+    },
+    {
+      ...common,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: [...setupFiles, 'react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/nativeModules.ts'],
+      testMatch: ['<rootDir>/{frontend,dev}/**/__tests__/*.test.{ts,tsx}'],
+    },
+    {
+      ...common,
+      displayName: 'server',
+      transformIgnorePatterns: ['node_modules/(?!image-meta|p-limit|yocto-queue)'],
+      testMatch: ['<rootDir>/test/{rules,functions,contracts}/*.test.ts'],
+    },
+  ],
+};
