@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { defineCallable } from './callable';
+import { idSchema } from './fields';
+import { workFieldsSchema } from './work';
+
+export const thumbnailSchema = z.object({
+  blobPath: z.string(),
+  color: z.string().regex(/^#[0-9a-f]{6}$/i),
+});
+export type Thumbnail = z.infer<typeof thumbnailSchema>;
+
+/** Makes `revision`, whose pages or chunks the owner has written, the one that people read. */
+export const publishWorkCall = defineCallable({
+  name: 'publishWork',
+  input: z.object({
+    workId: idSchema,
+    revision: z.int().min(1),
+    fields: workFieldsSchema,
+    /** How many pages or chunks the revision has. */
+    partCount: z.int().min(1),
+    thumbnail: thumbnailSchema.nullable(),
+  }),
+  output: z.null(),
+});
+export type PublishRequest = z.infer<typeof publishWorkCall.input>;
+
+export const deleteWorkCall = defineCallable({
+  name: 'deleteWork',
+  input: z.object({ workId: idSchema }),
+  output: z.null(),
+});
+
+/** Tells a creator how many people would keep a work if it were deleted, but not who. */
+export const countBuyersCall = defineCallable({
+  name: 'countBuyers',
+  input: z.object({ workId: idSchema }),
+  output: z.number(),
+});
