@@ -1,0 +1,3 @@
+export interface ReceiptVerifier {
+  verify: () => Promise<void>;
+}
