@@ -1,0 +1,80 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
+import House from 'lucide-react-native/icons/house';
+import SquarePlus from 'lucide-react-native/icons/square-plus';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HomeScreen } from '../screens/feed/HomeScreen';
+import { JobsScreen } from '../screens/jobs/JobsScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { usePush } from '../screens/notifications/usePush';
+import { useUnreadBadge } from '../screens/notifications/useUnreadBadge';
+import { usePurchaseUpdates } from '../screens/points/usePurchaseUpdates';
+import { OwnProfileScreen } from '../screens/profile/OwnProfileScreen';
+import { colors, sizes, typography } from '../shared/theme';
+import type { ScreenProps, TabParams } from './routes';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+function tabIcon(Icon: LucideIcon) {
+  return ({ color }: { color: string }) => <Icon size={sizes.icon} color={color} />;
+}
+
+const ICONS = {
+  Home: tabIcon(House),
+  Jobs: tabIcon(BriefcaseBusiness),
+  NewPost: tabIcon(SquarePlus),
+  Notifications: tabIcon(Bell),
+  OwnProfile: tabIcon(UserRound),
+};
+
+/** The bottom of every stack, so what has to run all the while starts here. */
+export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const unreadBadge = useUnreadBadge();
+  usePush();
+  usePurchaseUpdates();
+
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        title: t(`tabs.${route.name}`),
+        tabBarIcon: ICONS[route.name],
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: {
+          fontSize: typography.tag.fontSize,
+          lineHeight: typography.tag.lineHeight,
+        },
+        tabBarStyle: { height: sizes.tabBar + insets.bottom },
+      })}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Jobs" component={JobsScreen} />
+      <Tab.Screen
+        name="NewPost"
+        listeners={{
+          // The form opens over the tabs, with the whole screen to itself.
+          tabPress: event => {
+            event.preventDefault();
+            navigation.navigate('Post');
+          },
+        }}
+      >
+        {() => <View />}
+      </Tab.Screen>
+      <Tab.Screen
+        name="Notifications"
+        component={NotificationsScreen}
+        options={{ tabBarBadge: unreadBadge }}
+      />
+      <Tab.Screen name="OwnProfile" component={OwnProfileScreen} />
+    </Tab.Navigator>
+  );
+}

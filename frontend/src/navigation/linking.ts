@@ -1,0 +1,49 @@
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import type { Operator } from '../shared/ports/Ports';
+import type { StackParams } from './routes';
+
+const APP_SCHEME = 'meguri://';
+
+const config: LinkingOptions<StackParams>['config'] = {
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: { screens: { Home: '', Jobs: 'jobs', Notifications: 'notifications', OwnProfile: 'me' } },
+    TagFeed: 'tags/:tag',
+    Search: 'search',
+    RecentWorks: 'me/recent',
+    Work: 'works/:workId',
+    Series: 'series/:seriesId',
+    ImageReader: { path: 'works/:workId/pages', parse: { page: Number } },
+    TextReader: 'works/:workId/text',
+    Post: 'post',
+    Drafts: 'me/drafts',
+    PostingDefaults: 'me/defaults',
+    Profile: 'users/:uid',
+    EditProfile: 'me/edit',
+    Follows: 'users/:uid/:side(followers|following)',
+    LikedWorks: 'me/likes',
+    UnlockedWorks: 'me/unlocked',
+    Points: 'me/points',
+    JobForm: 'job-form',
+    Job: 'jobs/:jobId',
+    MyJobs: 'me/jobs',
+    Thread: 'jobs/:jobId/threads/:creatorId',
+    Settings: 'settings',
+    Filters: 'settings/filters',
+    BlockedUsers: 'settings/blocked',
+    DeleteAccount: 'settings/delete-account',
+    Moderation: 'moderation',
+  },
+};
+
+export function linkingOptions(operator: Operator): LinkingOptions<StackParams> {
+  // The first link comes from useLaunch, which has kept it through sign-in.
+  return { prefixes: [operator.linkPrefix, APP_SCHEME], config, getInitialURL: () => null };
+}
+
+/** The screens that a link opens, or Home. */
+export function stateFromLink(operator: Operator, link: string | null) {
+  const prefix = linkingOptions(operator).prefixes.find(known => link?.startsWith(known));
+  const path = link && prefix ? link.slice(prefix.length) : '';
+  return getStateFromPath(path, config) ?? getStateFromPath('', config);
+}

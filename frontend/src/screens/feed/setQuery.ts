@@ -1,0 +1,41 @@
+import { isShownTo } from '@meguri/domain/filters';
+import type { Work } from '@meguri/domain/work';
+import type { QueryClient } from '@tanstack/react-query';
+import { pagedQuery, type PagedQuery, type Pages } from '../../shared/hooks/usePaged';
+import { viewerQuery } from '../../shared/hooks/useViewer';
+import type { Session } from '../../shared/ports/Ports';
+import { workKeys } from '../../shared/services/workCache';
+import { fetchStretch } from './FeedService';
+import { drawFirstPage, drawPage, type Draw, type LapPosition, type Ring } from './FeedTransform';
+
+const LAUNCHED_AT_MS = Date.now();
+const UNSEEN_SET_KEPT_MS = 10 * 60_000;
+
+type SetQuery = PagedQuery<Work, LapPosition>;
+
+/** The works of one draw. */
+export function setQuery(session: Session, client: QueryClient, draw: Draw): SetQuery {
+  const queryKey = workKeys.list('feed', draw);
+  const query = pagedQuery<Work, LapPosition>(queryKey, position => {
+    const viewer = client.getQueryData(viewerQuery(session).queryKey);
+    // A redraw in mid-lap moves works that were shown into the part still to come.
+    const shownPages = position ? client.getQueryData<Pages<Work>>(queryKey)?.pages : [];
+    const shownIds = new Set(shownPages?.flatMap(page => page.items.map(work => work.id)));
+
+    const ring: Ring<Work> = {
+      read: (from, count) => fetchStretch(session, draw, from, count),
+      accepts: work =>
+        work.creatorId !== session.uid &&
+        !shownIds.has(work.id) &&
+        (!viewer || isShownTo(viewer, work)),
+    };
+    return position ? drawPage(ring, position) : drawFirstPage(ring, draw);
+  });
+
+  return {
+    ...query,
+    gcTime: UNSEEN_SET_KEPT_MS,
+    // Cards never move under a finger: only a set saved by an earlier launch is read again.
+    staleTime: ({ state }) => (state.dataUpdatedAt < LAUNCHED_AT_MS ? 0 : 'static'),
+  };
+}

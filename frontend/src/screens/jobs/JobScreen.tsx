@@ -1,0 +1,1 @@
+export const JobScreen = () => null;

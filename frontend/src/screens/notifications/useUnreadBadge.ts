@@ -1,0 +1,1 @@
+export const useUnreadBadge: () => string | undefined = () => undefined;

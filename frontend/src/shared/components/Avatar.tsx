@@ -1,0 +1,35 @@
+import type { Profile } from '@meguri/domain/user';
+import { StyleSheet, View } from 'react-native';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { colors, radius } from '../theme';
+import { layout } from '../theme/layout';
+import { BlobImage } from './BlobImage';
+import { Text } from './Text';
+
+interface Props {
+  profile: Pick<Profile, 'displayName' | 'avatarUrl'> | null | undefined;
+  size?: number;
+}
+
+export function Avatar({ profile, size = 40 }: Props) {
+  const [initial] = splitGraphemes(profile?.displayName ?? '');
+  return (
+    <View aria-hidden style={[layout.centered, styles.avatar, { width: size, height: size }]}>
+      {profile?.avatarUrl ? (
+        <BlobImage blobPath={profile.avatarUrl} style={StyleSheet.absoluteFill} />
+      ) : (
+        <Text
+          variant="strong"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}
+        >
+          {initial}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { overflow: 'hidden', borderRadius: radius.pill, backgroundColor: colors.inset },
+});

@@ -1,0 +1,36 @@
+import { clamp } from 'es-toolkit';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius } from '../theme';
+
+interface Props {
+  label: string;
+  /** From 0 to 1. */
+  fraction: number;
+}
+
+export function ProgressBar({ label, fraction }: Props) {
+  const percent = Math.round(clamp(fraction, 0, 1) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    height: 4,
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+    backgroundColor: colors.inset,
+  },
+  fill: { height: '100%', backgroundColor: colors.accent },
+});

@@ -1,0 +1,43 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, space } from '../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title?: string;
+  /** A tab has no way back. */
+  onBack?: () => void;
+  /** Actions, at the right. */
+  children?: ReactNode;
+}
+
+export function TopBar({ title, onBack, children }: Props) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.bar}>
+      {onBack && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack} />}
+      <View style={[styles.title, !onBack && styles.titleAtEdge]}>
+        {title ? (
+          <Text role="heading" variant={onBack ? 'title' : 'pageTitle'} numberOfLines={1}>
+            {title}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.topBar,
+    paddingHorizontal: space.xs,
+  },
+  title: { flex: 1, paddingHorizontal: space.xs },
+  titleAtEdge: { paddingLeft: space.md },
+});

@@ -1,0 +1,14 @@
+import type { Work } from '@meguri/domain/work';
+import { prefetchImages } from '../services/prefetchImages';
+import { useAppNavigation } from './useAppNavigation';
+import { useSession } from './useSession';
+
+/** Press handlers for a card or a row. The first page starts loading as the finger comes down. */
+export function useOpenWork(work: Work) {
+  const session = useSession();
+  const navigation = useAppNavigation();
+  return {
+    onPressIn: () => prefetchImages(session, work.cover ? [work.cover.preview.blobPath] : []),
+    onPress: () => navigation.push('Work', { workId: work.id }),
+  };
+}
