@@ -1,0 +1,1 @@
+export const createRecordingPushSender: (dataDir: string) => null = () => null;

@@ -1,0 +1,1 @@
+export const createSignedReceiptVerifier: (dataDir: string) => null = () => null;

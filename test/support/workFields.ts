@@ -1,0 +1,36 @@
+export const workFields = (overrides = {}) => ({
+  genre: 'poem',
+  title: 'A work',
+  caption: '',
+  tags: [],
+  allowDownload: false,
+  usageScope: null,
+  allowShare: true,
+  pointPrice: 0,
+  sensitive: false,
+  madeWithAi: false,
+  direction: 'horizontal',
+  ...overrides,
+});
+
+/** A published work as the app holds it. */
+export const aWork = (overrides = {}) => ({
+  ...workFields(),
+  id: 'work-1',
+  creatorId: 'creator',
+  status: 'published',
+  revision: 1,
+  randKey: 0.5,
+  likeCount: 0,
+  cover: null,
+  excerpt: 'First lines',
+  length: 11,
+  searchKey: 'a work',
+  tagKeys: [],
+  seriesId: null,
+  seriesOrder: null,
+  createdAt: 0,
+  updatedAt: 0,
+  publishedAt: 0,
+  ...overrides,
+});
