@@ -3,12 +3,16 @@ import type { App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
+import { accountChores, accountFunctions } from './accounts';
+import { blockFunctions } from './blocks';
 import { choreFunctions } from './chores';
 import { feedFunctions } from './feed';
 import { likeFunctions } from './likes';
 import { linkFunctions } from './links';
+import { moderationChores, moderationFunctions } from './moderation';
 import { notificationChores, notificationFunctions } from './notifications';
 import { pointFunctions } from './points';
+import { profileFunctions } from './profiles';
 import type { Server, ServerPorts } from './server';
 import { threadFunctions } from './threads';
 import { workChores, workFunctions } from './works';
@@ -26,6 +30,15 @@ export function createFunctions(app: App, ports: ServerPorts) {
     ...notificationFunctions(server),
     ...threadFunctions(server),
     ...pointFunctions(server),
-    ...choreFunctions(server, [...workChores, ...notificationChores]),
+    ...profileFunctions(server),
+    ...blockFunctions(server),
+    ...moderationFunctions(server),
+    ...accountFunctions(server),
+    ...choreFunctions(server, [
+      ...workChores,
+      ...notificationChores,
+      ...moderationChores,
+      ...accountChores,
+    ]),
   };
 }
