@@ -19,6 +19,8 @@ export const paths = {
   handle: (handle: string) => `handles/@${handle}`,
   account: (uid: string) => `accounts/${uid}`,
   quota: (uid: string, action: string) => `accounts/${uid}/quotas/${action}`,
+  deletedAccounts: 'deletedAccounts',
+  deletedAccount: (uid: string) => `deletedAccounts/${uid}`,
 
   works: 'works',
   work: (workId: string) => `works/${workId}`,
@@ -52,7 +54,15 @@ export const paths = {
     `jobRequests/${jobId}/threads/${creatorId}/messages`,
 
   reports: 'reports',
+  cases: 'cases',
+  case: (caseId: string) => `cases/${caseId}`,
+  copiedParts: (caseId: string) => `cases/${caseId}/copiedParts`,
+  copiedPart: (caseId: string, revision: number, order: number) =>
+    `cases/${caseId}/copiedParts/${partId(revision, order)}`,
+  heldFiles: (caseId: string) => `cases/${caseId}/heldFiles`,
   moderationLog: 'moderationLog',
+  hiddenJobRequests: 'hiddenJobRequests',
+  hiddenJobRequest: (jobId: string) => `hiddenJobRequests/${jobId}`,
 
   chores: 'chores',
   redraw: 'redraws/current',
