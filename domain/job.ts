@@ -1,6 +1,28 @@
 import { z } from 'zod';
-import { instantSchema } from './fields';
+import {
+  instantSchema,
+  integerBetween,
+  optionalText,
+  problem,
+  requiredText,
+  typedNumber,
+} from './fields';
 import { genreSchema } from './genre';
+import { LIMITS } from './limits';
+
+/** What a requester types. `today` is asked at each check, since a form can stay open overnight. */
+export function jobFieldsSchema(today: () => string) {
+  return z.object({
+    genre: genreSchema,
+    title: requiredText(LIMITS.title),
+    description: optionalText(LIMITS.jobDescription),
+    budgetYen: typedNumber(integerBetween(LIMITS.budgetYen.min, LIMITS.budgetYen.max)),
+    deadline: z.iso
+      .date({ error: problem('required'), abort: true })
+      .refine(day => day >= today(), problem('deadlinePast')),
+  });
+}
+export type JobFields = z.infer<ReturnType<typeof jobFieldsSchema>>;
 
 /** `jobRequests/{id}`. */
 export const jobRequestSchema = z.object({
@@ -12,10 +34,18 @@ export const jobRequestSchema = z.object({
   budgetYen: z.number(),
   /** A calendar date, `2027-03-31`, which reads the same in every time zone. */
   deadline: z.string(),
-  status: z.enum(['open', 'closed']),
+  /** The owner closes a request; a moderator hides one. */
+  status: z.enum(['open', 'closed', 'hidden']),
   createdAt: instantSchema,
 });
 export type JobRequest = z.infer<typeof jobRequestSchema>;
+
+/** An overdue request has left the list, but takes replies until it is closed. */
+export function stateOfJob({ status, deadline }: JobRequest, today: string) {
+  return status === 'open' && deadline < today ? 'overdue' : status;
+}
+
+export const messageTextSchema = requiredText(LIMITS.message);
 
 /** `jobRequests/{id}/threads/{creatorId}/messages/{id}`. */
 export const messageSchema = z.object({
@@ -37,3 +67,7 @@ export const threadSchema = z.object({
   updatedAt: instantSchema,
 });
 export type Thread = z.infer<typeof threadSchema>;
+
+export function otherMember(thread: Pick<Thread, 'ownerId' | 'creatorId'>, uid: string): string {
+  return uid === thread.ownerId ? thread.creatorId : thread.ownerId;
+}
