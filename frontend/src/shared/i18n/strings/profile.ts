@@ -1,1 +1,42 @@
-export const profile = {} as const;
+export const profile = {
+  gone: { en: 'This account has been deleted.', ja: 'このユーザーは退会しました。' },
+  blocked: { en: 'You have blocked this person.', ja: 'このユーザーをブロックしています。' },
+  manageBlocks: { en: 'Blocked users', ja: 'ブロックしたユーザー' },
+  noWorks: {
+    other: { en: 'No works yet.', ja: 'まだ作品がありません。' },
+    own: { en: 'Works you post appear here.', ja: '投稿した作品がここに表示されます。' },
+    post: { en: 'Post a work', ja: '作品を投稿する' },
+    inGenre: { en: 'No works in this genre.', ja: 'このジャンルの作品はありません。' },
+    showAll: { en: 'Show all genres', ja: 'すべてのジャンルを見る' },
+  },
+  shortcuts: {
+    LikedWorks: { en: 'Liked works', ja: 'いいね' },
+    Drafts: { en: 'Drafts', ja: '下書き' },
+    UnlockedWorks: { en: 'Unlocked works', ja: 'アンロック' },
+    RecentWorks: { en: 'Recently viewed', ja: '閲覧履歴' },
+    Points: { en: 'Points', ja: 'ポイント' },
+    MyJobs: { en: 'My job requests', ja: '自分の依頼' },
+    PostingDefaults: { en: 'Posting defaults', ja: '投稿設定' },
+    Settings: { en: 'Settings', ja: '設定' },
+    Moderation: { en: 'Moderation', ja: 'モデレーション' },
+  },
+  followers: {
+    title: { en: 'Followers', ja: 'フォロワー' },
+    unit_one: { en: 'follower', ja: 'フォロワー' },
+    unit_other: { en: 'followers', ja: 'フォロワー' },
+    empty: { en: 'No followers yet.', ja: 'まだフォロワーはいません。' },
+  },
+  following: {
+    title: { en: 'Following', ja: 'フォロー中' },
+    unit_one: { en: 'following', ja: 'フォロー中' },
+    unit_other: { en: 'following', ja: 'フォロー中' },
+    empty: { en: 'Not following anyone yet.', ja: 'まだ誰もフォローしていません。' },
+  },
+  edit: {
+    title: { en: 'Edit profile', ja: 'プロフィールを編集' },
+    choosePicture: { en: 'Choose a picture', ja: '画像を選ぶ' },
+    removePicture: { en: 'Remove picture', ja: '画像を削除' },
+    bio: { en: 'Bio', ja: '自己紹介' },
+    saved: { en: 'Your profile was saved.', ja: 'プロフィールを保存しました。' },
+  },
+} as const;
