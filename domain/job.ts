@@ -67,6 +67,7 @@ export const threadSchema = z.object({
   updatedAt: instantSchema,
 });
 export type Thread = z.infer<typeof threadSchema>;
+export type ThreadId = Pick<Thread, 'jobRequestId' | 'creatorId'>;
 
 export function otherMember(thread: Pick<Thread, 'ownerId' | 'creatorId'>, uid: string): string {
   return uid === thread.ownerId ? thread.creatorId : thread.ownerId;
