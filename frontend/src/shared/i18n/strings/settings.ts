@@ -14,16 +14,17 @@ export const settings = {
   filters: {
     title: { en: 'Filters', ja: '表示フィルター' },
     intro: {
-      en: 'Filters take works out of every list, and never change the order. Works that you let back in rejoin the feed by the next shuffle.',
-      ja: 'フィルターはすべての一覧に適用され、並び順には影響しません。解除した作品は、次のシャッフルまでにホームに戻ります。',
+      en: 'Filters take works out of every list, and never change the order. Works that you let back in rejoin the feed at the next shuffle.',
+      ja: 'フィルターはすべての一覧に適用され、並び順には影響しません。解除した作品は、次のシャッフルからホームに表示されます。',
     },
+    labels: { en: 'Labelled works', ja: 'ラベルつきの作品' },
     sensitive: { en: 'Sensitive works', ja: 'センシティブな作品' },
     modes: {
       cover: { en: 'Cover until tapped', ja: 'タップするまで隠す' },
       hide: { en: 'Hide', ja: '表示しない' },
       show: { en: 'Show', ja: 'そのまま表示する' },
     },
-    muteAi: { en: 'Mute works made with AI', ja: 'AI生成の作品をミュート' },
+    muteAi: { en: 'Mute works made with AI', ja: 'AI使用の作品をミュート' },
     muteAiHint: {
       en: 'Goes by the label that creators set.',
       ja: '投稿者がつけたラベルで判定します。',
