@@ -1,0 +1,28 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { ConfirmDialog } from './ConfirmDialog';
+
+/** Asks before a form with unsaved changes is left, whether by button or by gesture. */
+export function DiscardGuard({ isUnsaved }: { isUnsaved: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  usePreventRemove(isUnsaved, ({ data }) => setLeaving(data.action));
+
+  return (
+    leaving && (
+      <ConfirmDialog
+        title={t('jobs.form.discardTitle')}
+        message={t('jobs.form.discardMessage')}
+        confirmLabel={t('jobs.form.discard')}
+        onConfirm={() => {
+          setLeaving(null);
+          navigation.dispatch(leaving);
+        }}
+        onClose={() => setLeaving(null)}
+      />
+    )
+  );
+}

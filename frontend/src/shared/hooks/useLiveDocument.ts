@@ -1,0 +1,34 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import type { z } from 'zod';
+import { readDocument, watchDocument } from '../services/firestore';
+import { logFailure } from '../services/notices';
+import { reasonOf } from '../transforms/failure';
+import { useSession } from './useSession';
+
+const keyOf = (path: string) => ['document', path];
+
+/** The data is null for a document that is not there, or not there for this person. */
+export function useLiveDocument<T>(path: string, schema: z.ZodType<T>) {
+  const session = useSession();
+  const client = useQueryClient();
+
+  useEffect(() => {
+    const onChange = (value: T | null) => void client.setQueryData(keyOf(path), value);
+    return watchDocument(session, path, schema, {
+      onChange,
+      onError: error => (reasonOf(error) === 'notAllowed' ? onChange(null) : logFailure(error)),
+    });
+  }, [client, session, path, schema]);
+
+  return useQuery({
+    queryKey: keyOf(path),
+    queryFn: () =>
+      readDocument(session, path, schema).catch((error: unknown) => {
+        if (reasonOf(error) !== 'notAllowed') {
+          throw error;
+        }
+        return null;
+      }),
+  });
+}
