@@ -29,6 +29,10 @@ const VIEW_WIDTH_PX = 1_200;
 const MAX_SIDE_PX = 4_096;
 const QUALITY = { thumbnail: 70, avatar: 80, view: 82, full: 88 };
 
+export function isStrip({ width, height }: Size): boolean {
+  return height > 3 * width;
+}
+
 export function planThumbnail(source: Size): Cut {
   return planCrop(source, THUMBNAIL, QUALITY.thumbnail);
 }
@@ -68,13 +72,12 @@ function planRendition(source: Size, maxScale: number, quality: number): Renditi
 function planCrop(source: Size, target: Size, quality: number): Cut {
   const fit = Math.min(source.width / target.width, source.height / target.height);
   const crop = scaled(target, fit);
-  // A strip shows its top: its middle would give away what a buyer pays for.
-  const isStrip = source.height > 2 * crop.height;
   return {
     region: {
       ...crop,
       x: Math.floor((source.width - crop.width) / 2),
-      y: isStrip ? 0 : Math.floor((source.height - crop.height) / 2),
+      // A strip shows its top: its middle would give away what a buyer pays for.
+      y: isStrip(source) ? 0 : Math.floor((source.height - crop.height) / 2),
     },
     size: fit > 1 ? target : crop,
     quality,

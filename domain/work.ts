@@ -63,6 +63,8 @@ const coverSchema = z.object({
   thumbnailPath: z.string(),
   color: z.string(),
   preview: z.object({ blobPath: z.string(), width: z.number(), height: z.number() }),
+  /** More than the preview's height if the first page is sliced. */
+  pageHeight: z.number(),
   alt: z.string(),
 });
 export type Cover = z.infer<typeof coverSchema>;

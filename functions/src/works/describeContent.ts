@@ -55,6 +55,7 @@ export function describeImages(
       thumbnailPath: thumbnail.blobPath,
       color: thumbnail.color,
       preview: { blobPath: first.blobPath, width: first.width, height: first.sliceHeight },
+      pageHeight: first.height,
       alt: first.alt,
     },
     excerpt: null,
