@@ -11,9 +11,10 @@ body,
   display: flex;
 }
 
-/* A phone's scroll bars take no room. */
+/* A phone's scroll bars take no room, and its pagers stop at every page. */
 * {
   scrollbar-width: none;
+  scroll-snap-stop: always;
 }
 
 /* The screen guard: see screenGuard.ts. */
