@@ -1,3 +1,5 @@
+import { FUNCTIONS_REGION } from '@meguri/domain/callable';
+
 export const PROJECT_ID = 'demo-meguri';
 export const LOOPBACK = '127.0.0.1';
 
@@ -18,4 +20,8 @@ export type StackPorts = typeof DEV_PORTS;
 /** The dev server, which serves the app and the server side of the stand-ins. */
 export function devServerUrl(ports: StackPorts): string {
   return `http://${LOOPBACK}:${ports.app}`;
+}
+
+export function functionUrl(ports: StackPorts, name: string): string {
+  return `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/${name}`;
 }

@@ -17,6 +17,7 @@ export const paths = {
     `users/${uid}/settings/thread_${jobId}_${creatorId}`,
   // The @ keeps a handle such as __x__ from being one of Firestore's reserved ids.
   handle: (handle: string) => `handles/@${handle}`,
+  accounts: 'accounts',
   account: (uid: string) => `accounts/${uid}`,
   quota: (uid: string, action: string) => `accounts/${uid}/quotas/${action}`,
   deletedAccounts: 'deletedAccounts',

@@ -1,5 +1,4 @@
-import { FUNCTIONS_REGION } from '@meguri/domain/callable';
-import { LOOPBACK, PROJECT_ID } from '../../dev/addresses';
+import { functionUrl, LOOPBACK } from '../../dev/addresses';
 import { ports } from './backend';
 
 async function post(url, body, headers = {}) {
@@ -9,9 +8,6 @@ async function post(url, body, headers = {}) {
     body: JSON.stringify(body),
   });
 }
-
-const functionUrl = name =>
-  `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/${name}`;
 
 export async function idTokenFor({ email, password }) {
   const api = `http://${LOOPBACK}:${ports.auth}/identitytoolkit.googleapis.com/v1`;
@@ -25,7 +21,7 @@ export async function idTokenFor({ email, password }) {
 /** Calls an emulated callable as a user, or with null as a stranger. A refusal is thrown by name. */
 export async function callAs(user, name, data) {
   const headers = user ? { Authorization: `Bearer ${await idTokenFor(user)}` } : {};
-  const { result, error } = await (await post(functionUrl(name), { data }, headers)).json();
+  const { result, error } = await (await post(functionUrl(ports, name), { data }, headers)).json();
   if (error) {
     throw new Error(error.details?.refusal ?? error.message);
   }
@@ -34,7 +30,7 @@ export async function callAs(user, name, data) {
 
 /** The emulator fires no schedules by itself. */
 export async function fireSchedule(name) {
-  const response = await post(functionUrl(`${name}-0`), {});
+  const response = await post(functionUrl(ports, `${name}-0`), {});
   if (!response.ok) {
     throw new Error(`${name} answered ${response.status}`);
   }

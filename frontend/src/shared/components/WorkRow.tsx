@@ -20,7 +20,7 @@ interface Props {
   children?: ReactNode;
 }
 
-const COVER_WIDTH = 48;
+export const ROW_COVER_WIDTH = 48;
 
 export function WorkRow({ work, overline, onPress, children }: Props) {
   const { isCovered } = useSensitiveCover(work);
@@ -34,7 +34,7 @@ export function WorkRow({ work, overline, onPress, children }: Props) {
         style={[layout.row, styles.row]}
       >
         <View aria-hidden style={styles.cover}>
-          <WorkCover work={work} width={COVER_WIDTH} isCovered={isCovered} />
+          <WorkCover work={work} width={ROW_COVER_WIDTH} isCovered={isCovered} />
         </View>
         <View style={styles.about}>
           {overline ? (
