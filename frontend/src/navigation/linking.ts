@@ -33,6 +33,7 @@ const config: LinkingOptions<StackParams>['config'] = {
     BlockedUsers: 'settings/blocked',
     DeleteAccount: 'settings/delete-account',
     Moderation: 'moderation',
+    ModerationCase: 'moderation/:caseId',
   },
 };
 

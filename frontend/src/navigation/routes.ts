@@ -44,6 +44,7 @@ export type StackParams = {
   BlockedUsers: undefined;
   DeleteAccount: undefined;
   Moderation: undefined;
+  ModerationCase: { caseId: string };
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
