@@ -15,6 +15,7 @@ export type FieldProblem =
   | 'tooManyTags'
   | 'tagTooLong'
   | 'usageScopeRequired'
+  | 'reasonRequired'
   | 'pagesRequired'
   | 'tooManyPages'
   | 'deadlinePast';

@@ -26,6 +26,7 @@ export const problems: Record<FieldProblem, Phrase> = {
     ja: 'タグは1つ{{limit}}文字までです',
   },
   usageScopeRequired: { en: 'Choose a usage scope', ja: '利用範囲を選択してください' },
+  reasonRequired: { en: 'Choose a reason', ja: '理由を選択してください' },
   pagesRequired: { en: 'Add at least one image', ja: '画像を1枚以上追加してください' },
   tooManyPages: {
     en: 'This genre takes at most {{limit}} images',
