@@ -32,6 +32,11 @@ service cloud.firestore {
       return exists(/databases/$(database)/documents/users/$(uid));
     }
 
+    // An ID token outlives its account by up to an hour, and must not bring data back.
+    function isLivingSelf(uid) {
+      return isSelf(uid) && !exists(/databases/$(database)/documents/deletedAccounts/$(uid));
+    }
+
     function mayPost() {
       return hasProfile(request.auth.uid) && !accountSays('suspended', true);
     }
@@ -104,20 +109,20 @@ service cloud.firestore {
       }
 
       allow read: if signedIn();
-      allow create: if isSelf(uid) && isProfile(incoming()) && incoming().createdAt == request.time;
+      allow create: if isLivingSelf(uid) && isProfile(incoming()) && incoming().createdAt == request.time;
       allow update: if isSelf(uid) && isProfile(incoming())
         && incoming().createdAt == resource.data.createdAt
         && (incoming().handle == resource.data.handle || !existsAfter(handlePath(resource.data.handle)));
 
       match /blocks/{blockedId} {
         allow read, delete: if isSelf(uid);
-        allow create, update: if isSelf(uid) && blockedId != uid
+        allow create, update: if isLivingSelf(uid) && blockedId != uid && hasProfile(blockedId)
           && incoming() == { 'blockedId': blockedId, 'createdAt': request.time };
       }
 
       match /devices/{deviceId} {
         allow read, delete: if isSelf(uid);
-        allow create, update: if isSelf(uid)
+        allow create, update: if isLivingSelf(uid)
           && hasExactly(incoming(), ['token', 'updatedAt'])
           && isFilledText(incoming().token, 2000)
           && incoming().updatedAt == request.time;
@@ -134,7 +139,7 @@ service cloud.firestore {
         }
 
         allow read: if isSelf(uid);
-        allow create, update: if isSelf(uid) && (name == 'filters'
+        allow create, update: if isLivingSelf(uid) && (name == 'filters'
           ? areFilters(incoming())
           : name.matches('thread_.+') && incoming() == { 'readAt': request.time });
       }
@@ -151,6 +156,10 @@ service cloud.firestore {
     }
 
     match /accounts/{uid} {
+      allow get: if isSelf(uid);
+    }
+
+    match /deletedAccounts/{uid} {
       allow get: if isSelf(uid);
     }
 
@@ -322,7 +331,8 @@ service cloud.firestore {
       }
 
       allow read: if signedIn();
-      allow create: if isOpenRequest(incoming()) && mayPost() && incoming().createdAt == request.time;
+      allow create: if isOpenRequest(incoming()) && mayPost() && incoming().createdAt == request.time
+        && !exists(/databases/$(database)/documents/hiddenJobRequests/$(jobId));
       allow update: if isSelf(resource.data.ownerId) && resource.data.status == 'open'
         && isOpenRequest(incoming()) && mayPost() && incoming().createdAt == resource.data.createdAt;
       allow update: if isSelf(resource.data.ownerId) && resource.data.status in ['open', 'closed']
@@ -359,6 +369,14 @@ service cloud.firestore {
 
     match /reports/{id} {
       allow read: if isModerator();
+    }
+
+    match /cases/{id} {
+      allow read: if isModerator();
+
+      match /copiedParts/{partId} {
+        allow read: if isModerator();
+      }
     }
 
     match /moderationLog/{id} {
