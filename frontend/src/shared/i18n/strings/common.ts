@@ -1,4 +1,4 @@
-import type { Genre } from '@meguri/domain/genre';
+import type { Direction, Genre } from '@meguri/domain/genre';
 import type { UsageScope } from '@meguri/domain/work';
 import type { Phrase } from '../phrases';
 
@@ -50,6 +50,14 @@ export const genres = {
   short_story: { en: 'Short story', ja: '短編' },
   poem: { en: 'Poem', ja: '詩' },
 } as const satisfies Record<Genre, Phrase>;
+
+export const directions = {
+  rtl: { en: 'Right to left', ja: '右から左' },
+  ltr: { en: 'Left to right', ja: '左から右' },
+  strip: { en: 'Strip', ja: '縦スクロール' },
+  horizontal: { en: 'Horizontal', ja: '横書き' },
+  vertical: { en: 'Vertical', ja: '縦書き' },
+} as const satisfies Record<Direction, Phrase>;
 
 export const usageScopes = {
   personal_only: { en: 'Personal use only', ja: '個人利用のみ' },

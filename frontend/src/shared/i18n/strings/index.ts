@@ -1,4 +1,4 @@
-import { common, genres, tabs, usageScopes } from './common';
+import { common, directions, genres, tabs, usageScopes } from './common';
 import { failures } from './failures';
 import { feed } from './feed';
 import { imageReader } from './imageReader';
@@ -18,6 +18,7 @@ import { work } from './work';
 
 export const strings = {
   common,
+  directions,
   failures,
   feed,
   firstRun,
