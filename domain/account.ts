@@ -14,3 +14,8 @@ export type Account = z.infer<typeof accountSchema>;
 
 /** A user who has no account document yet. */
 export const PLAIN_ACCOUNT: Account = accountSchema.parse({});
+
+/** How many more points it takes to pay a price. New points repay the debt first. */
+export function shortfallOf({ pointBalance, debt }: Account, price: number): number {
+  return pointBalance >= price ? 0 : price - pointBalance + debt;
+}
