@@ -21,6 +21,10 @@ export const common = {
     ja: 'サーバーに接続できません。つながり次第、自動で読み込みます。',
   },
   crashed: { en: 'This screen ran into a problem.', ja: 'この画面で問題が発生しました。' },
+  badSettings: {
+    en: 'Meguri cannot start. These settings were missing or wrong in .env when it was built:',
+    ja: 'Meguriを起動できません。ビルド時の .env で、次の設定が未指定か正しくありません。',
+  },
   genre: { en: 'Genre', ja: 'ジャンル' },
   allGenres: { en: 'All', ja: 'すべて' },
   formerUser: { en: 'Deleted account', ja: '退会したユーザー' },
