@@ -123,8 +123,10 @@ service cloud.firestore {
       match /devices/{deviceId} {
         allow read, delete: if isSelf(uid);
         allow create, update: if isLivingSelf(uid)
-          && hasExactly(incoming(), ['token', 'updatedAt'])
+          && hasExactly(incoming(), ['userId', 'token', 'locale', 'updatedAt'])
+          && incoming().userId == uid
           && isFilledText(incoming().token, 2000)
+          && incoming().locale in ['ja', 'en']
           && incoming().updatedAt == request.time;
       }
 

@@ -17,7 +17,7 @@ export function useProfile(uid: string) {
   return useQuery(profileQuery(useSession(), uid));
 }
 
-/** Keeps the own profile's language in step with the app's, since pushes are written in it. */
+/** Keeps the own profile's language in step with the app's. */
 export function useProfileLocale(own: Profile | null | undefined): void {
   const session = useSession();
   const client = useQueryClient();
