@@ -18,6 +18,7 @@ export type FieldProblem =
   | 'reasonRequired'
   | 'pagesRequired'
   | 'tooManyPages'
+  | 'altTooLong'
   | 'deadlinePast';
 
 /** A zod message that the app translates: `tooLong:30`. */

@@ -29,3 +29,9 @@ export function directionsOf(genre: Genre): readonly [Direction, ...Direction[]]
   }
   return genre === 'manga' ? PAGE_DIRECTIONS : ['ltr'];
 }
+
+/** The chosen direction if the genre has it, and else the genre's default. */
+export function directionFor(genre: Genre, chosen: Direction): Direction {
+  const directions = directionsOf(genre);
+  return directions.includes(chosen) ? chosen : directions[0];
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { instantSchema, integerBetween, optionalText, problem, requiredText } from './fields';
-import { directionSchema, directionsOf, genreSchema, isTextGenre } from './genre';
+import { directionFor, directionSchema, genreSchema, isTextGenre } from './genre';
 import { LIMITS } from './limits';
 import { parseTags } from './text/normalize';
 
@@ -24,6 +24,11 @@ export const postingOptionsSchema = z.object({
 });
 export type PostingOptions = z.infer<typeof postingOptionsSchema>;
 
+export const hasUsageScope = z.refine<PostingOptions>(
+  options => !options.allowDownload || options.usageScope !== null,
+  { path: ['usageScope'], error: problem('usageScopeRequired') },
+);
+
 const chosenFieldsSchema = postingOptionsSchema.extend({
   genre: genreSchema,
   title: requiredText(LIMITS.title),
@@ -44,18 +49,14 @@ export const workFieldsSchema = chosenFieldsSchema
   })
   .overwrite(fields => {
     const allowDownload = fields.allowDownload && !isTextGenre(fields.genre);
-    const directions = directionsOf(fields.genre);
     return {
       ...fields,
       allowDownload,
       usageScope: allowDownload ? fields.usageScope : null,
-      direction: directions.includes(fields.direction) ? fields.direction : directions[0],
+      direction: directionFor(fields.genre, fields.direction),
     };
   })
-  .refine(fields => !fields.allowDownload || fields.usageScope !== null, {
-    path: ['usageScope'],
-    error: problem('usageScopeRequired'),
-  });
+  .check(hasUsageScope);
 export type WorkFields = z.infer<typeof workFieldsSchema>;
 
 /** What anyone may see of an image work: its thumbnail and the first slice of its first page. */

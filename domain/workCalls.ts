@@ -3,7 +3,7 @@ import { defineCallable } from './callable';
 import { idSchema } from './fields';
 import { workFieldsSchema } from './work';
 
-export const thumbnailSchema = z.object({
+const thumbnailSchema = z.object({
   blobPath: z.string(),
   color: z.string().regex(/^#[0-9a-f]{6}$/i),
 });
@@ -23,6 +23,16 @@ export const publishWorkCall = defineCallable({
   output: z.null(),
 });
 export type PublishRequest = z.infer<typeof publishWorkCall.input>;
+
+// Well above what the most pages with the most slices come to, with pages replaced on the way.
+const MAX_DISCARDED_FILES = 10_000;
+
+/** Removes what was sent for a work but is no part of it as published. */
+export const discardDraftCall = defineCallable({
+  name: 'discardDraft',
+  input: z.object({ workId: idSchema, blobPaths: z.array(z.string()).max(MAX_DISCARDED_FILES) }),
+  output: z.null(),
+});
 
 export const deleteWorkCall = defineCallable({
   name: 'deleteWork',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { optionalText } from './fields';
 import type { RenditionPlan } from './imagePlan';
 import { LIMITS } from './limits';
 
@@ -19,12 +20,17 @@ const renditionSchema = z.object({
 });
 export type Rendition = z.infer<typeof renditionSchema>;
 
-/** `works/{id}/images/{part}`: the view size, and the full size if the source was larger. */
-export const workPageSchema = renditionSchema.extend({
+/** The view size, and the full size if the source was larger. */
+export const pageFilesSchema = renditionSchema.extend({ full: renditionSchema.nullable() });
+type PageFiles = z.infer<typeof pageFilesSchema>;
+
+export const altTextSchema = optionalText(LIMITS.altText);
+
+/** `works/{id}/images/{part}`. */
+export const workPageSchema = pageFilesSchema.extend({
   revision: z.int(),
   order: z.int(),
-  alt: z.string().max(LIMITS.altText),
-  full: renditionSchema.nullable(),
+  alt: altTextSchema,
 });
 export type WorkPage = z.infer<typeof workPageSchema>;
 
@@ -53,10 +59,7 @@ export function slicesOf({ blobPath, moreSlices, width, height, sliceHeight }: R
   }));
 }
 
-export function renditionsOf(page: WorkPage): Rendition[] {
-  return page.full ? [page, page.full] : [page];
-}
-
-export function blobPathsOf(page: WorkPage): string[] {
-  return renditionsOf(page).flatMap(({ blobPath, moreSlices }) => [blobPath, ...moreSlices]);
+export function blobPathsOf(page: PageFiles): string[] {
+  const renditions = page.full ? [page, page.full] : [page];
+  return renditions.flatMap(({ blobPath, moreSlices }) => [blobPath, ...moreSlices]);
 }

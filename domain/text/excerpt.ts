@@ -4,7 +4,11 @@ import { countCharacters } from './characters';
 import { isVerbatim, tokenize, visibleText } from './tokens';
 
 // Hidden notes could otherwise make 300 visible characters of any size.
-const MAX_EXCERPT_UNITS = 6_000;
+export const MAX_EXCERPT_UNITS = 6_000;
+
+export function hasVisibleText(source: string): boolean {
+  return visibleText(source).trim() !== '';
+}
 
 /** The start of a body that anyone may read, with its markup. A short paid text shows half. */
 export function toExcerpt(body: string, isPaid: boolean): string {

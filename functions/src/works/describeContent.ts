@@ -1,9 +1,8 @@
 import { maxPagesOf } from '@meguri/domain/genre';
 import { LIMITS } from '@meguri/domain/limits';
 import { countCharacters } from '@meguri/domain/text/characters';
-import { toExcerpt } from '@meguri/domain/text/excerpt';
+import { hasVisibleText, toExcerpt } from '@meguri/domain/text/excerpt';
 import { toOutline, type Outline } from '@meguri/domain/text/outline';
-import { visibleText } from '@meguri/domain/text/tokens';
 import type { Work } from '@meguri/domain/work';
 import type { PublishRequest } from '@meguri/domain/workCalls';
 import { isBlobPathOf, textChunkSchema, workPageSchema } from '@meguri/domain/workContent';
@@ -21,7 +20,7 @@ export function describeText(parts: QueryDocumentSnapshot[], request: PublishReq
   if (countCharacters(body) > LIMITS.body) {
     refuse('invalidInput', `A body has at most ${LIMITS.body} characters.`);
   }
-  if (chunks.every(chunk => visibleText(chunk).trim() === '')) {
+  if (!chunks.some(hasVisibleText)) {
     refuse('incompleteWork');
   }
   const outline = toOutline(chunks);
