@@ -21,8 +21,8 @@ export type StackParams = {
   ImageReader: { workId: string; page?: number };
   TextReader: { workId: string };
 
-  /** Goes on with a draft, edits a published work, or with neither starts a new one. */
-  Post: { draftId?: string; workId?: string } | undefined;
+  /** Goes on with that work's draft or edits the work. With no id it starts a new one. */
+  Post: { workId?: string } | undefined;
   Drafts: undefined;
   PostingDefaults: undefined;
 

@@ -15,11 +15,15 @@ export interface DeviceValue<T> {
 /** Options for a query that reads the device, not the server. */
 export const ON_DEVICE = { networkMode: 'always', meta: { isTransient: true } } as const;
 
-function deviceValueQuery<T>(uid: string, { name, schema, initial }: DeviceValue<T>) {
+export async function readDeviceValue<T>(uid: string, { name, schema, initial }: DeviceValue<T>) {
+  return (await readStored(userKey(uid, name), schema)) ?? initial;
+}
+
+function deviceValueQuery<T>(uid: string, definition: DeviceValue<T>) {
   return queryOptions({
     ...ON_DEVICE,
-    queryKey: ['device', name],
-    queryFn: async () => (await readStored(userKey(uid, name), schema)) ?? initial,
+    queryKey: ['device', definition.name],
+    queryFn: () => readDeviceValue(uid, definition),
     staleTime: 'static',
   });
 }

@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { mapValues } from 'es-toolkit';
 import type { z } from 'zod';
 
 const storage = createAsyncStorage('meguri');
@@ -15,6 +16,11 @@ export async function readStored<T>(key: string, schema: z.ZodType<T>): Promise<
 
 export function writeStored(key: string, value: unknown): Promise<void> {
   return storage.setItem(key, JSON.stringify(value));
+}
+
+/** Writes all of the values or none. */
+export function writeAllStored(values: Record<string, unknown>): Promise<void> {
+  return storage.setMany(mapValues(values, value => JSON.stringify(value)));
 }
 
 export async function listStored(prefix: string): Promise<string[]> {

@@ -35,6 +35,23 @@ export const failures: Record<FailureReason, Phrase> = {
     en: 'The file is damaged or cut off.',
     ja: 'ファイルが壊れているか、途中で切れています。',
   },
+  imageCount: { en: 'A work has at most 50 images.', ja: '画像は1作品につき50枚までです。' },
+  uploadFailed: {
+    en: 'Some images did not arrive. Only those will be sent again.',
+    ja: '一部の画像を送信できませんでした。再試行すると、その画像だけを送り直します。',
+  },
+  pageGone: {
+    en: 'This image was removed from the work on another device. Replace or remove it.',
+    ja: 'この画像は別の端末で作品から外されました。差し替えるか、削除してください。',
+  },
+  textFormat: {
+    en: 'The file holds no text that can be read. Save it as plain text in UTF-8.',
+    ja: '文章を読み取れませんでした。UTF-8のテキストファイルとして保存してください。',
+  },
+  textLength: {
+    en: 'The text is longer than 500,000 characters. Split it into a series.',
+    ja: '本文が50万文字を超えています。シリーズに分けて投稿してください。',
+  },
 
   wrongCredentials: {
     en: 'The email or password is wrong.',

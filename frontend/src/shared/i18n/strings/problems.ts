@@ -32,5 +32,9 @@ export const problems: Record<FieldProblem, Phrase> = {
     en: 'This genre takes at most {{limit}} images',
     ja: 'このジャンルの画像は{{limit}}枚までです',
   },
+  altTooLong: {
+    en: 'The marked image has an alt text over {{limit}} characters',
+    ja: '赤枠の画像の代替テキストが{{limit}}文字を超えています',
+  },
   deadlinePast: { en: 'Choose today or a later day', ja: '今日以降の日付を選んでください' },
 };

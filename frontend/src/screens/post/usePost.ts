@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Work } from '@meguri/domain/work';
+import { useIsMutating } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit';
+import { useEffect } from 'react';
+import { useForm, type FieldErrors } from 'react-hook-form';
+import { useAccount } from '../../shared/hooks/useAccount';
+import { useAppNavigation } from '../../shared/hooks/useAppNavigation';
+import { useIsOnline } from '../../shared/hooks/useIsOnline';
+import { showFailure } from '../../shared/services/notices';
+import type { DraftValues } from './drafts/draft';
+import type { OpenedDraft } from './drafts/draftKeeper';
+import { useAutosave } from './drafts/useAutosave';
+import { PICKING_KEY } from './pages/usePages';
+import { postFormSchema } from './PostTransform';
+import { usePublish } from './publishing/usePublish';
+
+export function usePost(draft: OpenedDraft, onInvalid: (errors: FieldErrors<DraftValues>) => void) {
+  const navigation = useAppNavigation();
+  const form = useForm({ resolver: zodResolver(postFormSchema), defaultValues: draft.values });
+  const { isSaved, flush } = useAutosave(draft, form.subscribe);
+  const publishing = usePublish(draft.id, showWork);
+
+  // With its id in the route, a restored screen comes back to this draft.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.setParams({ workId: draft.id });
+    }
+  }, [draft.id, isSaved, navigation]);
+
+  function showWork({ id: workId }: Work): void {
+    if (!navigation.isFocused()) {
+      return;
+    }
+    const below = navigation.getState().routes.at(-2);
+    if (below?.name === 'Work' && isEqual(below.params, { workId })) {
+      navigation.goBack();
+    } else {
+      navigation.replace('Work', { workId });
+    }
+  }
+
+  const submit = form.handleSubmit(async fields => {
+    // A device too full for the draft is no reason not to publish.
+    await flush().catch(showFailure);
+    publishing.start({ draft: { ...draft, values: form.getValues() }, fields });
+  }, onInvalid);
+
+  return {
+    form,
+    isSaved,
+    publishing,
+    isOnline: useIsOnline(),
+    isSuspended: useAccount().data?.suspended ?? false,
+    isPicking: useIsMutating({ mutationKey: PICKING_KEY }) > 0,
+    submit: () => void submit(),
+  };
+}
