@@ -6,6 +6,7 @@ import { imageMeta } from 'image-meta';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
+import { mediaFaults } from './mediaFaults';
 import { mediaFile } from './mediaFolder';
 import type { StandInContext } from './standInContext';
 
@@ -14,6 +15,7 @@ const BLOB = '/:blobPath{[A-Za-z0-9-]+/[0-9a-f]+}';
 /** The folder behind the stand-in media stores. It lists nothing, and only its owner writes a path. */
 export function mediaRoutes({ dataDir, uidOf }: StandInContext) {
   return new Hono()
+    .use(BLOB, mediaFaults(dataDir))
     .get(BLOB, async c => {
       const file = mediaFile(dataDir, c.req.param('blobPath'));
       if (!existsSync(file)) {
