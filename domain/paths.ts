@@ -62,8 +62,6 @@ export const paths = {
     `cases/${caseId}/copiedParts/${partId(revision, order)}`,
   heldFiles: (caseId: string) => `cases/${caseId}/heldFiles`,
   moderationLog: 'moderationLog',
-  hiddenJobRequests: 'hiddenJobRequests',
-  hiddenJobRequest: (jobId: string) => `hiddenJobRequests/${jobId}`,
 
   chores: 'chores',
   redraw: 'redraws/current',

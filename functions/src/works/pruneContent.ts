@@ -1,15 +1,13 @@
 import { paths } from '@meguri/domain/paths';
-import { blobPathsOf, workPageSchema } from '@meguri/domain/workContent';
-import { compact, difference, partition } from 'es-toolkit';
-import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { compact, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { defineChore } from '../chores/defineChore';
 import { deleteMatches } from '../chores/readPage';
-import { releaseFiles } from './releaseFiles';
+import { filesOfPage, releaseFiles } from './releaseFiles';
 
 export const EVERY_REVISION = Number.MAX_SAFE_INTEGER;
 
-/** Deletes a work's revisions below one, and releases the files that no later one names. */
+/** Deletes a work's revisions below one, and releases their files. */
 export const pruneContent = defineChore({
   kind: 'pruneContent',
   params: z.object({
@@ -20,32 +18,18 @@ export const pruneContent = defineChore({
   }),
   async step(context, { workId, below, thumbnailPath }) {
     const { server, batch } = context;
-    const { db } = server;
-    const [work, pages] = await Promise.all([
-      db.doc(paths.work(workId)).get(),
-      db.collection(paths.pages(workId)).get(),
-    ]);
-    const [pruned, kept] = partition(pages.docs, page => page.get('revision') < below);
-    const keepsThumbnail =
-      below !== EVERY_REVISION && work.get('cover.thumbnailPath') === thumbnailPath;
-    const blobPaths = difference(
-      compact([...pruned.flatMap(filesOf), !keepsThumbnail && thumbnailPath]),
-      kept.flatMap(filesOf),
-    );
+    const prunedIn = (path: string) =>
+      server.db.collection(path).where('revision', '<', below).orderBy('revision');
 
-    pruned.forEach(page => batch.delete(page.ref));
+    const pages = (await prunedIn(paths.pages(workId)).get()).docs;
+    pages.forEach(page => batch.delete(page.ref));
+    const blobPaths = uniq(compact([...pages.flatMap(filesOfPage), thumbnailPath]));
     if (blobPaths.length > 0) {
       releaseFiles.schedule(server, batch, { targetId: workId, blobPaths });
     }
     if (below === EVERY_REVISION) {
-      batch.delete(db.doc(paths.outline(workId)));
+      batch.delete(server.db.doc(paths.outline(workId)));
     }
-    return deleteMatches(context, [
-      db.collection(paths.chunks(workId)).where('revision', '<', below).orderBy('revision'),
-    ]);
+    return deleteMatches(context, [prunedIn(paths.chunks(workId))]);
   },
 });
-
-function filesOf(page: QueryDocumentSnapshot): string[] {
-  return blobPathsOf(workPageSchema.parse(page.data()));
-}

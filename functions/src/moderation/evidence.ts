@@ -1,0 +1,90 @@
+import { isTextGenre } from '@meguri/domain/genre';
+import { paths } from '@meguri/domain/paths';
+import { copySchema, type Copy, type Target } from '@meguri/domain/report';
+import type {
+  DocumentSnapshot,
+  QueryDocumentSnapshot,
+  Transaction,
+} from 'firebase-admin/firestore';
+import type { Server } from '../server';
+import { refuse } from '../shared/callable';
+import { textField } from '../shared/documents';
+import { visibilityOfWork } from './visibility';
+
+export interface Evidence {
+  target: Target;
+  ownerId: string;
+  copy: Copy;
+}
+
+const SOURCES = {
+  work: { pathOf: paths.work, ownerField: 'creatorId' },
+  job: { pathOf: paths.jobRequest, ownerField: 'ownerId' },
+  user: { pathOf: paths.user, ownerField: 'authSubject' },
+};
+
+/** The target as it is now. What the reporter may not see is refused as gone. */
+export async function readEvidence(
+  server: Server,
+  transaction: Transaction,
+  reporterId: string,
+  target: Target,
+): Promise<Evidence> {
+  const { pathOf, ownerField } = SOURCES[target.kind];
+  const source = await transaction.get(server.db.doc(pathOf(target.id)));
+  const maySee =
+    target.kind === 'work'
+      ? await maySeeWork(server, reporterId, source)
+      : source.exists && source.get('status') !== 'hidden';
+  if (!maySee) {
+    refuse('gone');
+  }
+  return {
+    target,
+    ownerId: textField(source, ownerField),
+    copy: copySchema.parse({ ...source.data(), kind: target.kind }),
+  };
+}
+
+async function maySeeWork({ db }: Server, uid: string, work: DocumentSnapshot): Promise<boolean> {
+  const visibility = visibilityOfWork(work);
+  return visibility === 'buyersOnly'
+    ? (await db.doc(paths.unlock(uid, work.id)).get()).exists
+    : visibility === 'public';
+}
+
+/** A reported work's pages or chunks, unless the case has that revision already. */
+export async function readPartsToCopy(
+  { db }: Server,
+  transaction: Transaction,
+  caseId: string,
+  { target, copy }: Evidence,
+): Promise<QueryDocumentSnapshot[]> {
+  if (
+    copy.kind !== 'work' ||
+    (await transaction.get(db.doc(paths.copiedPart(caseId, copy.revision, 0)))).exists
+  ) {
+    return [];
+  }
+  const parts = isTextGenre(copy.genre) ? paths.chunks(target.id) : paths.pages(target.id);
+  return (await transaction.get(db.collection(parts).where('revision', '==', copy.revision))).docs;
+}
+
+/** Hands files to the target's open case, which releases them when it closes. False without one. */
+export function holdAsEvidence(
+  { db }: Server,
+  targetId: string,
+  blobPaths: string[],
+): Promise<boolean> {
+  const openCases = db
+    .collection(paths.cases)
+    .where('target.id', '==', targetId)
+    .where('status', '==', 'open');
+  return db.runTransaction(async transaction => {
+    const [openCase] = (await transaction.get(openCases.limit(1))).docs;
+    if (openCase) {
+      transaction.create(db.collection(paths.heldFiles(openCase.id)).doc(), { blobPaths });
+    }
+    return openCase !== undefined;
+  });
+}
