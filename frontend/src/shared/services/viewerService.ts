@@ -1,7 +1,7 @@
 import { accountSchema, PLAIN_ACCOUNT, type Account } from '@meguri/domain/account';
 import { DEFAULT_FILTERS, filtersSchema, type Viewer } from '@meguri/domain/filters';
 import { paths } from '@meguri/domain/paths';
-import { collection } from 'firebase/firestore';
+import { collection, orderBy, query } from 'firebase/firestore';
 import { z } from 'zod';
 import type { Session } from '../ports/Ports';
 import { readAll, readDocument, watchDocument, type Watcher } from './firestore';
@@ -12,7 +12,10 @@ export async function fetchViewer(session: Session): Promise<Viewer> {
   const { db, uid } = session;
   const [filters, blockedIds] = await Promise.all([
     readDocument(session, paths.filters(uid), filtersSchema),
-    readAll(collection(db, paths.blocks(uid)), blockedIdSchema),
+    readAll(
+      query(collection(db, paths.blocks(uid)), orderBy('createdAt', 'desc')),
+      blockedIdSchema,
+    ),
   ]);
   return { uid, filters: filters ?? DEFAULT_FILTERS, blockedIds };
 }

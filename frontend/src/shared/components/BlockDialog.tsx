@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { useBlock } from '../hooks/useBlock';
+import { useProfile } from '../hooks/useProfile';
+import { ConfirmDialog } from './ConfirmDialog';
+
+interface Props {
+  uid: string;
+  onClose: () => void;
+}
+
+export function BlockDialog({ uid, onClose }: Props) {
+  const { t } = useTranslation();
+  const name = useProfile(uid).data?.displayName;
+  const block = useBlock(uid);
+  return (
+    <ConfirmDialog
+      title={name ? t('safety.block.title', { name }) : t('safety.block.menu')}
+      message={t('safety.block.message')}
+      confirmLabel={t('safety.block.confirm')}
+      onConfirm={block.mutate}
+      onClose={onClose}
+      isBusy={block.isPending}
+      error={block.error}
+    />
+  );
+}

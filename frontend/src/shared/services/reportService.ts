@@ -1,0 +1,7 @@
+import { fileReportCall, type ReportRequest } from '@meguri/domain/report';
+import type { Session } from '../ports/Ports';
+import { call } from './firestore';
+
+export function fileReport(session: Session, request: ReportRequest): Promise<null> {
+  return call(session, fileReportCall, request);
+}
