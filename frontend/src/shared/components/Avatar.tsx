@@ -1,5 +1,5 @@
 import type { Profile } from '@meguri/domain/user';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { colors, radius } from '../theme';
 import { layout } from '../theme/layout';
@@ -9,9 +9,11 @@ import { Text } from './Text';
 interface Props {
   profile: Pick<Profile, 'displayName' | 'avatarUrl'> | null | undefined;
   size?: number;
+  /** A picture on the device, which covers the profile's. */
+  previewUri?: string;
 }
 
-export function Avatar({ profile, size = 40 }: Props) {
+export function Avatar({ profile, size = 40, previewUri }: Props) {
   const [initial] = splitGraphemes(profile?.displayName ?? '');
   return (
     <View aria-hidden style={[layout.centered, styles.avatar, { width: size, height: size }]}>
@@ -26,6 +28,7 @@ export function Avatar({ profile, size = 40 }: Props) {
           {initial}
         </Text>
       )}
+      {previewUri ? <Image source={{ uri: previewUri }} style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
 }

@@ -15,7 +15,8 @@ export const fetchProfile = batched(async ({ db }, uids) => {
   return uids.map(uid => profiles.find(profile => profile.authSubject === uid) ?? null);
 });
 
-type ProfileChange = ProfileFields & Pick<Profile, 'avatarUrl' | 'locale'>;
+/** What is left out stays as it is. */
+type ProfileChange = ProfileFields & Partial<Pick<Profile, 'avatarUrl' | 'locale'>>;
 
 /** The rules let a handle be created but never overwritten, so of two people racing, one wins. */
 export async function saveProfile(
@@ -51,7 +52,7 @@ function writeProfile(session: Session, change: ProfileChange): Promise<void> {
   });
 }
 
-async function isAnothersHandle(session: Session, handle: string): Promise<boolean> {
+export async function isAnothersHandle(session: Session, handle: string): Promise<boolean> {
   const holder = await readDocument(session, paths.handle(handle), z.object({ uid: z.string() }));
   return holder !== null && holder.uid !== session.uid;
 }
