@@ -1,30 +1,22 @@
-import type { NotificationEvent } from '@meguri/domain/notification';
 import { paths } from '@meguri/domain/paths';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { Server } from '../server';
 import type { Writer } from '../shared/documents';
+import { addressTo, type Announcement } from './announcement';
+import { sendPushes } from './sendPushes';
 
-interface Announcement {
-  userIds: string[];
-  /** Names the occasion: a user has one notification for each key, the latest. */
-  key: string;
-  event: NotificationEvent;
-}
-
-/** Adds notifications to the write that causes them. */
-export function notify(
-  { db }: Server,
-  writer: Writer,
-  { userIds, key, event }: Announcement,
-): void {
-  for (const userId of userIds) {
-    const id = `${userId}_${event.type}_${key}`;
-    writer.set(db.collection(paths.notifications).doc(id), {
-      ...event,
-      id,
-      userId,
+/** Adds notifications to the write that causes them. Their pushes go out once it has committed. */
+export function notify(server: Server, writer: Writer, announcement: Announcement): void {
+  for (const userId of announcement.userIds) {
+    const notification = addressTo(userId, announcement);
+    writer.set(server.db.collection(paths.notifications).doc(notification.id), {
+      ...notification,
       readAt: null,
       createdAt: FieldValue.serverTimestamp(),
     });
+  }
+  // Pushes do not wait for a sender: they would all arrive on the day that one is supplied.
+  if (server.pushSender && announcement.userIds.length > 0) {
+    sendPushes.schedule(server, writer, announcement);
   }
 }

@@ -1,0 +1,142 @@
+import { paths } from '@meguri/domain/paths';
+import { range, sumBy, uniqBy } from 'es-toolkit';
+import { DocumentReference, Query, WriteBatch } from 'firebase-admin/firestore';
+import { runChore } from '../../functions/src/chores/runChore';
+import { notificationChores } from '../../functions/src/notifications';
+import { announceWork } from '../../functions/src/notifications/announceWork';
+import { publishWork } from '../../functions/src/works/publishWork';
+import { addUser, addWork, db, eventually, storedIn } from '../support/backend';
+import { addDevices, addFollowers, pushesTo, pushingServer } from '../support/people';
+
+const FOLLOWERS = Number(process.env.FOLLOWERS ?? 520);
+jest.setTimeout(Math.max(60_000, FOLLOWERS * 60));
+
+async function aCreatorWithFollowers(count) {
+  const creator = await addUser();
+  const followers = range(count).map(index => ({ uid: `${creator.uid}-${index}` }));
+  await addFollowers(creator, followers);
+  const followerIds = followers.map(({ uid }) => uid).sort();
+  return { creator, followerIds, tokens: await addDevices(followers) };
+}
+
+const notificationsOf = workId => storedIn(paths.notifications, 'refId', workId);
+const notifiedIds = async workId => (await notificationsOf(workId)).map(n => n.userId).sort();
+
+/** A server whose chores no trigger sees, so that the test decides how each page is run. */
+function heldServer() {
+  const chores = db.collection('heldChores').doc().collection('pages');
+  const collection = path => (path === paths.chores ? chores : db.collection(path));
+  const server = { ...pushingServer, db: Object.assign(Object.create(db), { collection }) };
+
+  async function runEachPage(how) {
+    for (let { docs } = await chores.get(); docs.length > 0; { docs } = await chores.get()) {
+      for (const { ref } of docs) {
+        await how(() => runChore(server, notificationChores, ref));
+      }
+    }
+  }
+  return { server, runEachPage };
+}
+
+async function announce(creator, how) {
+  const { server, runEachPage } = heldServer();
+  const workId = db.collection(paths.works).doc().id;
+  const batch = db.batch();
+  announceWork.schedule(server, batch, { workId, creatorId: creator.uid, title: 'Tide' });
+  await batch.commit();
+  await runEachPage(how);
+  return workId;
+}
+
+/** Counts as Firestore bills: each document read or written, and one for an empty query. */
+async function countOperations(run) {
+  const meters = [
+    [jest.spyOn(Query.prototype, 'get'), ({ size }) => Math.max(1, size)],
+    [jest.spyOn(DocumentReference.prototype, 'get'), () => 1],
+    [jest.spyOn(WriteBatch.prototype, 'commit'), writes => writes.length],
+  ];
+  await run();
+  let total = 0;
+  for (const [spy, costOf] of meters) {
+    total += sumBy(await Promise.all(spy.mock.results.map(({ value }) => value)), costOf);
+    spy.mockRestore();
+  }
+  return total;
+}
+
+function report(figure) {
+  if (process.env.FOLLOWERS) {
+    console.log(figure);
+  }
+}
+
+describe(`the fan-out to ${FOLLOWERS} followers`, () => {
+  let creator, followerIds, tokens;
+  const pushesOf = workId => pushesTo(...tokens).filter(push => push.payload.includes(workId));
+
+  beforeAll(async () => {
+    ({ creator, followerIds, tokens } = await aCreatorWithFollowers(FOLLOWERS));
+  });
+
+  test('follows a publication by itself, with one notification and one push each', async () => {
+    const work = await addWork(creator);
+    const publishedAt = Date.now();
+
+    await eventually(
+      () => expect(pushesOf(work.id).length).toBeGreaterThanOrEqual(FOLLOWERS),
+      Math.max(45_000, FOLLOWERS * 30),
+    );
+
+    report(`${Date.now() - publishedAt} ms from publication to the last push`);
+    expect(await notifiedIds(work.id)).toEqual(followerIds);
+    expect(uniqBy(pushesOf(work.id), push => push.token)).toHaveLength(FOLLOWERS);
+  });
+
+  test('gives each exactly one although every page is cut off, run again and repeated', async () => {
+    let cutOffs = 0;
+    const workId = await announce(creator, async run => {
+      const commit = jest.spyOn(WriteBatch.prototype, 'commit');
+      commit.mockRejectedValueOnce(new Error('cut off'));
+      await expect(run()).rejects.toThrow('cut off');
+      commit.mockRestore();
+      cutOffs += 1;
+      await run();
+      expect(await countOperations(run)).toBe(1);
+    });
+
+    expect(cutOffs).toBeGreaterThanOrEqual(6);
+    expect(await notifiedIds(workId)).toEqual(followerIds);
+    const shownOnDevices = uniqBy(pushesOf(workId), push => push.token + push.collapseId);
+    expect(shownOnDevices.map(push => push.token).sort()).toEqual([...tokens].sort());
+  });
+
+  test('costs at most 3.1 reads and writes a follower, with push on', async () => {
+    let operations = 0;
+    const workId = await announce(creator, async run => {
+      operations += await countOperations(run);
+    });
+
+    report(`${operations / FOLLOWERS} reads and writes a follower`);
+    expect(pushesOf(workId)).toHaveLength(FOLLOWERS);
+    expect(operations / FOLLOWERS).toBeGreaterThan(3);
+    expect(operations / FOLLOWERS).toBeLessThanOrEqual(3.1);
+  });
+});
+
+test('neither a repeated Publish nor an edit notifies again', async () => {
+  const { creator } = await aCreatorWithFollowers(1);
+  const { id: workId, ...fields } = await addWork(creator);
+  await eventually(async () => expect(await notificationsOf(workId)).toHaveLength(1));
+  const before = await notificationsOf(workId);
+  const { server } = heldServer();
+  const request = { workId, fields, partCount: 1, thumbnail: null };
+
+  await publishWork(server, creator.uid, { ...request, revision: 1 });
+  await db.doc(paths.chunk(workId, 2, 0)).set({ revision: 2, order: 0, text: 'Other lines' });
+  await publishWork(server, creator.uid, { ...request, revision: 2 });
+
+  expect((await server.db.collection(paths.chores).get()).docs.map(doc => doc.get('kind'))).toEqual(
+    ['pruneContent'],
+  );
+  expect(await notificationsOf(workId)).toEqual(before);
+});
