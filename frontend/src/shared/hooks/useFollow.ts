@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { countCircle, fetchIsFollowing, saveFollow, type Circle } from '../services/followService';
+import { useAskForPush } from './usePushPermission';
 import { useSession } from './useSession';
 import { useToggle } from './useToggle';
 
@@ -23,6 +24,7 @@ export function useFollowCount(circle: Circle): number | undefined {
 export function useFollow(uid: string) {
   const session = useSession();
   const client = useQueryClient();
+  const askForPush = useAskForPush();
   const queryKey = followKeys.isFollowed(uid);
   const circles: Circle[] = [
     { uid, side: 'followers' },
@@ -34,6 +36,9 @@ export function useFollow(uid: string) {
     onShow: isOn => circles.forEach(circle => shiftCount(client, circle, isOn ? 1 : -1)),
     save: async isOn => {
       await saveFollow(session, uid, isOn);
+      if (isOn) {
+        askForPush.mutate();
+      }
       // While a later tap waits to be saved, the server's counts would undo it on screen.
       if (client.getQueryData(queryKey) === isOn) {
         for (const circle of circles) {

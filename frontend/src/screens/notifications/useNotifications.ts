@@ -1,0 +1,49 @@
+import type { Notification } from '@meguri/domain/notification';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { pagedQuery, usePaged, type Paged, type Pages } from '../../shared/hooks/usePaged';
+import { useSession } from '../../shared/hooks/useSession';
+import { useViewer } from '../../shared/hooks/useViewer';
+import { logFailure } from '../../shared/services/notices';
+import { fetchNotifications, watchNewest } from './NotificationsService';
+import { isFromAnyOf, joinLive, mayHaveGap } from './NotificationsTransform';
+
+const LIST_KEY = ['notifications'];
+
+/** Newest first and live, less those from people whom the viewer has blocked. */
+export function useNotifications(): Paged<Notification> {
+  const session = useSession();
+  const client = useQueryClient();
+  const { blockedIds } = useViewer();
+  const [live, setLive] = useState<Notification[]>();
+  const list = usePaged(pagedQuery(LIST_KEY, cursor => fetchNotifications(session, cursor)));
+  const fetched = list.items;
+
+  useEffect(() => watchNewest(session, { onChange: setLive, onError: logFailure }), [session]);
+
+  useEffect(() => {
+    if (live && fetched && mayHaveGap(live, fetched)) {
+      void client.invalidateQueries({ queryKey: LIST_KEY });
+    }
+  }, [client, live, fetched]);
+
+  const items = useMemo(() => {
+    const all = live ? joinLive(live, fetched ?? []) : fetched;
+    return all?.filter(notification => !isFromAnyOf(blockedIds, notification));
+  }, [live, fetched, blockedIds]);
+  return { ...list, items };
+}
+
+/** Fetched pages are not watched, so they are told. Without an id, all of them are read. */
+export function showAsRead(client: QueryClient, id?: string): void {
+  const mark = (item: Notification) =>
+    id === undefined || id === item.id ? { ...item, readAt: item.readAt ?? Date.now() } : item;
+  client.setQueryData<Pages<Notification>>(
+    LIST_KEY,
+    list =>
+      list && {
+        ...list,
+        pages: list.pages.map(page => ({ ...page, items: page.items.map(mark) })),
+      },
+  );
+}
