@@ -34,7 +34,11 @@ export function watchSignedInUid({ auth }: Ports, onChange: (uid: string | null)
 }
 
 export function idTokenOf(auth: Auth): GetIdToken {
-  return () => auth.currentUser?.getIdToken() ?? Promise.reject(new Failure('signedOut'));
+  return async () => {
+    // The app starts as the last user, before Auth has restored their session.
+    await auth.authStateReady();
+    return auth.currentUser?.getIdToken() ?? Promise.reject(new Failure('signedOut'));
+  };
 }
 
 /** Null if the person cancels. */
