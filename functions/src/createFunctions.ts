@@ -4,7 +4,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { accountChores, accountFunctions } from './accounts';
-import { blockFunctions } from './blocks';
+import { blockChores, blockFunctions } from './blocks';
 import { choreFunctions } from './chores';
 import { feedFunctions } from './feed';
 import { likeFunctions } from './likes';
@@ -37,6 +37,7 @@ export function createFunctions(app: App, ports: ServerPorts) {
     ...choreFunctions(server, [
       ...workChores,
       ...notificationChores,
+      ...blockChores,
       ...moderationChores,
       ...accountChores,
     ]),

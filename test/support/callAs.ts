@@ -20,7 +20,8 @@ export async function idTokenFor({ email, password }) {
 
 /** Calls an emulated callable as a user, or with null as a stranger. A refusal is thrown by name. */
 export async function callAs(user, name, data) {
-  const headers = user ? { Authorization: `Bearer ${await idTokenFor(user)}` } : {};
+  const idToken = user && (user.idToken ?? (await idTokenFor(user)));
+  const headers = idToken ? { Authorization: `Bearer ${idToken}` } : {};
   const { result, error } = await (await post(functionUrl(ports, name), { data }, headers)).json();
   if (error) {
     throw new Error(error.details?.refusal ?? error.message);

@@ -12,6 +12,7 @@ import { JobFormScreen } from '../screens/job-form/JobFormScreen';
 import { JobScreen } from '../screens/jobs/JobScreen';
 import { MyJobsScreen } from '../screens/jobs/MyJobsScreen';
 import { LikedWorksScreen } from '../screens/liked-works/LikedWorksScreen';
+import { CaseScreen } from '../screens/moderation/CaseScreen';
 import { ModerationScreen } from '../screens/moderation/ModerationScreen';
 import { PointsScreen } from '../screens/points/PointsScreen';
 import { DraftsScreen } from '../screens/post/DraftsScreen';
@@ -97,6 +98,7 @@ export function AppNavigator({ firstLink }: { firstLink: string | null }) {
         <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="Moderation" component={ModerationScreen} />
+        <Stack.Screen name="ModerationCase" component={CaseScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

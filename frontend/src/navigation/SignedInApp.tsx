@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useLeaveIfDeleted } from '../screens/delete-account/useDeleteAccount';
 import { FirstRunScreen } from '../screens/first-run/FirstRunScreen';
 import { Pending } from '../shared/components/Pending';
 import { Screen } from '../shared/components/Screen';
@@ -13,6 +14,7 @@ export function SignedInApp({ firstLink }: { firstLink: string | null }) {
   const profile = useProfile(session.uid);
   const viewer = useQuery(viewerQuery(session));
   useProfileLocale(profile.data);
+  useLeaveIfDeleted(profile.data === null);
 
   if (profile.data === null) {
     return <FirstRunScreen />;

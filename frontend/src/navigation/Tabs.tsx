@@ -15,6 +15,7 @@ import { usePush } from '../screens/notifications/usePush';
 import { useUnreadBadge } from '../screens/notifications/useUnreadBadge';
 import { usePurchaseUpdates } from '../screens/points/usePurchaseUpdates';
 import { OwnProfileScreen } from '../screens/profile/OwnProfileScreen';
+import { useForgetBlocked } from '../shared/hooks/useBlock';
 import { colors, sizes, typography } from '../shared/theme';
 import type { ScreenProps, TabParams } from './routes';
 
@@ -39,6 +40,7 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
   const unreadBadge = useUnreadBadge();
   usePush();
   usePurchaseUpdates();
+  useForgetBlocked();
 
   return (
     <Tab.Navigator
