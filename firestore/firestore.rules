@@ -332,9 +332,13 @@ service cloud.firestore {
           && data.status == 'open';
       }
 
-      allow read: if signedIn();
-      allow create: if isOpenRequest(incoming()) && mayPost() && incoming().createdAt == request.time
-        && !exists(/databases/$(database)/documents/hiddenJobRequests/$(jobId));
+      function maySee(data) {
+        return data.status in ['open', 'closed'] || isSelf(data.ownerId) || isModerator();
+      }
+
+      allow get: if signedIn() && (resource == null || maySee(resource.data));
+      allow list: if signedIn() && maySee(resource.data);
+      allow create: if isOpenRequest(incoming()) && mayPost() && incoming().createdAt == request.time;
       allow update: if isSelf(resource.data.ownerId) && resource.data.status == 'open'
         && isOpenRequest(incoming()) && mayPost() && incoming().createdAt == resource.data.createdAt;
       allow update: if isSelf(resource.data.ownerId) && resource.data.status in ['open', 'closed']
