@@ -1,10 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useBackToTop } from '../hooks/useBackToTop';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useLoadMore } from '../hooks/useLoadMore';
 import type { Paged } from '../hooks/usePaged';
 import { colors, radius, space } from '../theme';
 import { layout } from '../theme/layout';
@@ -27,8 +28,6 @@ type ItemProps<Item> = Pick<
   'renderItem' | 'keyExtractor' | 'getItemType' | 'numColumns' | 'contentContainerStyle'
 >;
 
-// Fewer items may not fill the screen, and then no scrolling would ask for more.
-const MIN_ITEMS = 10;
 const SCREENS_AHEAD = 2;
 const KEEP_OFFSET = { disabled: true };
 
@@ -45,20 +44,11 @@ export function PagedList<Item>({
   const backToTop = useBackToTop();
   const isOnline = useIsOnline();
   const [isPulled, setIsPulled] = useState(false);
-  const [countAtEnd, setCountAtEnd] = useState(0);
-  const { items, hasMore, isFetching, loadMore } = list;
-
-  // Filters may take out all that a page brought, so ask until the list has grown.
-  const wantsMore = items !== undefined && items.length <= Math.max(MIN_ITEMS, countAtEnd);
-  useEffect(() => {
-    if (wantsMore && isOnline && !isFetching) {
-      loadMore();
-    }
-  });
+  const onEndReached = useLoadMore(list, topKey);
+  const { items, hasMore } = list;
 
   useLayoutEffect(() => {
     ref.current?.scrollToOffset({ offset: 0, animated: false });
-    setCountAtEnd(0);
   }, [topKey]);
 
   function refresh(): void {
@@ -76,7 +66,7 @@ export function PagedList<Item>({
         data={items}
         ListHeaderComponent={header}
         ListFooterComponent={!items || hasMore ? pending : ending}
-        onEndReached={() => setCountAtEnd(items?.length ?? 0)}
+        onEndReached={onEndReached}
         onEndReachedThreshold={SCREENS_AHEAD}
         onScroll={backToTop.onScroll}
         maintainVisibleContentPosition={KEEP_OFFSET}
