@@ -1,9 +1,7 @@
-import { formatISO, parseISO } from 'date-fns';
 import { useEffect, useEffectEvent } from 'react';
 import type { DatePickerProps } from '../../frontend/src/shared/ports/device';
+import { fromDay, toDay } from '../../frontend/src/shared/transforms/calendarDay';
 import { askInSheet } from './askInSheet';
-
-const toDay = (date: Date) => formatISO(date, { representation: 'date' });
 
 export function DatePicker({
   isOpen,
@@ -21,7 +19,7 @@ export function DatePicker({
       cancelLabel: labels.cancel,
     });
     if (answer) {
-      onConfirm(parseISO(answer.value));
+      onConfirm(fromDay(answer.value));
     } else {
       onCancel();
     }

@@ -17,6 +17,11 @@ body,
   scroll-snap-stop: always;
 }
 
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* The screen guard: see screenGuard.ts. */
 [data-guarded][data-hidden] body {
   opacity: 0;
