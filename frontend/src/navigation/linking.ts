@@ -46,5 +46,6 @@ export function linkingOptions(operator: Operator): LinkingOptions<StackParams> 
 export function stateFromLink(operator: Operator, link: string | null) {
   const prefix = linkingOptions(operator).prefixes.find(known => link?.startsWith(known));
   const path = link && prefix ? link.slice(prefix.length) : '';
-  return getStateFromPath(path, config) ?? getStateFromPath('', config);
+  // The state remembers its path, which a browser would resolve against the page if it were relative.
+  return getStateFromPath(`/${path}`, config) ?? getStateFromPath('/', config);
 }
