@@ -10,7 +10,7 @@ import { feedFunctions } from './feed';
 import { likeFunctions } from './likes';
 import { linkFunctions } from './links';
 import { moderationChores, moderationFunctions } from './moderation';
-import { notificationChores, notificationFunctions } from './notifications';
+import { notificationChores } from './notifications';
 import { pointFunctions } from './points';
 import { profileFunctions } from './profiles';
 import type { Server, ServerPorts } from './server';
@@ -27,7 +27,6 @@ export function createFunctions(app: App, ports: ServerPorts) {
     ...linkFunctions(server),
     ...likeFunctions(server),
     ...feedFunctions(server),
-    ...notificationFunctions(server),
     ...threadFunctions(server),
     ...pointFunctions(server),
     ...profileFunctions(server),
