@@ -4,6 +4,7 @@ import { restoreChosenLocale } from '../shared/i18n';
 import type { Ports } from '../shared/ports/Ports';
 import { watchSignedInUid } from '../shared/services/authService';
 import { logFailure } from '../shared/services/notices';
+import { retirePushToken } from '../shared/services/pushService';
 import { forgetCache } from '../shared/services/queryCache';
 
 interface Launch {
@@ -34,6 +35,8 @@ export function useLaunch(ports: Ports): Launch | null {
     }
     return uid ? () => setLink(null) : undefined;
   }, [uid]);
+
+  useEffect(() => (uid === null ? retirePushToken(ports) : undefined), [ports, uid]);
 
   return isPrepared && uid !== undefined ? { uid, link } : null;
 }
