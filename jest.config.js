@@ -12,6 +12,7 @@ const UNTRANSPILED = [
   'lucide-react-native',
   'p-limit',
   'standard-navigation',
+  'unicode-trie',
   'yocto-queue',
 ];
 
