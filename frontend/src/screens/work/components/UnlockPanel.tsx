@@ -1,4 +1,4 @@
-import { shortfallOf, type Account } from '@meguri/domain/account';
+import { shortfallOf } from '@meguri/domain/account';
 import type { Work } from '@meguri/domain/work';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState } from 'react';
@@ -20,12 +20,7 @@ interface Props {
   work: Work;
 }
 
-/** The terms as they stood at the tap. They must not change under the finger that agrees to them. */
-interface Terms {
-  price: number;
-  account?: Account;
-  isShort: boolean;
-}
+const isTooLow = (error: unknown) => reasonOf(error) === 'balanceTooLow';
 
 export function UnlockPanel({ work }: Props) {
   const { t } = useTranslation();
@@ -33,24 +28,22 @@ export function UnlockPanel({ work }: Props) {
   const isOnline = useIsOnline();
   const { data: account } = useAccount();
   const unlock = useUnlock(work.id);
-  const [terms, setTerms] = useState<Terms | null>(null);
-  const close = () => setTerms(null);
+  // Kept from the tap: a price must not change under the finger that agrees to it.
+  const [askedPrice, setAskedPrice] = useState<number | null>(null);
+  const close = () => setAskedPrice(null);
+
+  const price = askedPrice ?? work.pointPrice;
+  const isShort = isTooLow(unlock.error) || (account && shortfallOf(account, price) > 0);
+  const question = isShort ? 'short' : 'ask';
 
   function ask(): void {
-    const price = work.pointPrice;
     unlock.reset();
-    setTerms({ price, account, isShort: account !== undefined && shortfallOf(account, price) > 0 });
+    setAskedPrice(work.pointPrice);
   }
 
-  function agree(price: number): void {
+  function agree(): void {
     close();
-    unlock.mutate(price, {
-      onError: error => {
-        if (reasonOf(error) === 'balanceTooLow') {
-          setTerms({ price, isShort: true });
-        }
-      },
-    });
+    unlock.mutate(price, { onError: error => setAskedPrice(isTooLow(error) ? price : null) });
   }
 
   function goToPoints(): void {
@@ -59,7 +52,6 @@ export function UnlockPanel({ work }: Props) {
     navigation.push('Points', { forWorkId: work.id });
   }
 
-  const question = terms?.isShort ? 'short' : 'ask';
   return (
     <View style={layout.stack}>
       <Button
@@ -76,15 +68,15 @@ export function UnlockPanel({ work }: Props) {
       )}
       <FailureText error={isOnline ? unlock.error : new Failure('offline')} />
 
-      {terms && (
+      {askedPrice !== null && (
         <ConfirmDialog
           title={t(`points.unlock.${question}.title`)}
           message={t(`points.unlock.${question}.message`)}
           confirmLabel={t(`points.unlock.${question}.confirm`)}
-          onConfirm={terms.isShort ? goToPoints : () => agree(terms.price)}
+          onConfirm={isShort ? goToPoints : agree}
           onClose={close}
         >
-          <UnlockFigures price={terms.price} account={terms.account} />
+          <UnlockFigures price={price} account={account} />
         </ConfirmDialog>
       )}
     </View>
