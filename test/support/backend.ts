@@ -9,11 +9,11 @@ import { seedWork } from '../../dev/seeding/seedWork';
 import { asServer } from '../../dev/seeding/target';
 import { mediaFile } from '../../dev/server/mediaFolder';
 import { connectAdmin } from '../stack/admin';
-import { TEST_DATA_DIR, TEST_PORTS_FILE } from '../stack/testStackFiles';
+import { readTestPorts, TEST_DATA_DIR } from '../stack/testStackFiles';
 import { anImage } from './images';
 import { workFields } from './workFields';
 
-export const ports = JSON.parse(readFileSync(TEST_PORTS_FILE, 'utf8'));
+export const ports = readTestPorts();
 
 const target = { ...connectAdmin(ports), dataDir: TEST_DATA_DIR };
 
