@@ -22,6 +22,13 @@ textarea {
   field-sizing: content;
 }
 
+/* On a phone a screen lower in the stack keeps its size, and with it its lists keep their place. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  content-visibility: hidden;
+}
+
 /* The screen guard: see screenGuard.ts. */
 [data-guarded][data-hidden] body {
   opacity: 0;
