@@ -2,36 +2,30 @@ import type { Profile } from '@meguri/domain/user';
 import type { Work } from '@meguri/domain/work';
 import { useQueryClient } from '@tanstack/react-query';
 import { difference, uniq, uniqBy } from 'es-toolkit';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { pagedQuery, usePaged, type Paged } from '../../shared/hooks/usePaged';
 import { profileQuery } from '../../shared/hooks/useProfile';
 import { useSession } from '../../shared/hooks/useSession';
+import { useSettled } from '../../shared/hooks/useSettled';
 import { useViewer } from '../../shared/hooks/useViewer';
 import { workKeys } from '../../shared/services/workCache';
 import { searchCreators, searchWorks, type Cursors } from './SearchService';
 import { parseSearch, type Scope, type Search } from './SearchTransform';
-
-const TYPING_PAUSE_MS = 300;
 
 // Every pause in typing is a search. Kept, they would crowd what was read out of the offline cache.
 const SHORT_LIVED = { gcTime: 60_000, meta: { isTransient: true } };
 
 export function useSearch() {
   const [typed, setTyped] = useState('');
-  const [paused, setPaused] = useState('');
+  const settled = useSettled(typed);
   const [scope, setScope] = useState<Scope>('works');
-
-  useEffect(() => {
-    const timer = setTimeout(() => setPaused(typed), typed ? TYPING_PAUSE_MS : 0);
-    return () => clearTimeout(timer);
-  }, [typed]);
 
   function type(text: string): void {
     setTyped(text);
     setScope(parseSearch(text)?.scope ?? scope);
   }
 
-  return { typed, type, scope, setScope, search: parseSearch(paused) };
+  return { typed, type, scope, setScope, search: typed && settled ? parseSearch(settled) : null };
 }
 
 export function useFoundWorks(search: Search): Paged<Work> {

@@ -11,7 +11,8 @@ import {
   watchAll,
   type Watcher,
 } from '../../shared/services/firestore';
-import { Failure, reasonOf } from '../../shared/transforms/failure';
+import { Failure } from '../../shared/transforms/failure';
+import { nullIfRefused } from '../../shared/transforms/nullIfRefused';
 import type { Cursor } from '../../shared/transforms/page';
 import { WATCHED_MESSAGES, type Outgoing } from './ThreadTransform';
 
@@ -48,11 +49,7 @@ export async function sendMessage(session: Session, parties: Parties, { id, text
       transaction.set(thread, { ...parties, latest: null, createdAt, updatedAt: createdAt });
     }
     transaction.set(message, { id, senderId: session.uid, text, createdAt });
-  }).catch((error: unknown) => {
-    if (reasonOf(error) !== 'notAllowed') {
-      throw error;
-    }
-  });
+  }).catch(nullIfRefused);
 
   if (!(await documentExists(session, message.path))) {
     throw new Failure('notAllowed');

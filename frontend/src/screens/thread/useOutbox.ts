@@ -9,7 +9,7 @@ import {
 } from '../../shared/hooks/useDeviceValue';
 import { usePendingVariables } from '../../shared/hooks/usePendingVariables';
 import { useSession } from '../../shared/hooks/useSession';
-import { withinDeadline } from '../../shared/services/connection';
+import { askServer } from '../../shared/services/connection';
 import { newId } from '../../shared/services/ids';
 import { sendMessage, type Parties } from './ThreadService';
 import { toRows, withoutMessages, type Outgoing } from './ThreadTransform';
@@ -35,7 +35,7 @@ export function useOutbox(parties: Parties, sent: ThreadMessage[] | undefined) {
     mutationKey: [outbox.name],
     // One at a time, so that messages arrive in the order in which they were written.
     scope: { id: outbox.name },
-    mutationFn: (message: Outgoing) => withinDeadline(sendMessage(session, parties, message)),
+    mutationFn: (message: Outgoing) => askServer(() => sendMessage(session, parties, message)),
     onMutate: message => change(all => [...withoutMessages(all, [message]), message]),
     onSuccess: (_nothing, message) => remove(message),
   });

@@ -1,7 +1,6 @@
 import { jobRequestSchema, threadSchema, type ThreadId } from '@meguri/domain/job';
 import { paths } from '@meguri/domain/paths';
 import { useLiveDocument } from './useLiveDocument';
-import { useSession } from './useSession';
 
 export const jobKeys = {
   list: (...name: unknown[]) => ['jobs', ...name] as const,
@@ -11,12 +10,9 @@ export const jobKeys = {
     ['threadReadAt', jobRequestId, creatorId] as const,
 };
 
-/** Live. The data is null for a request that is gone, as a hidden one is to all but its owner. */
+/** Live. The data is null for a request that is gone, or hidden from this person. */
 export function useJob(jobId: string) {
-  const { uid } = useSession();
-  const query = useLiveDocument(paths.jobRequest(jobId), jobRequestSchema);
-  const isWithheld = query.data?.status === 'hidden' && query.data.ownerId !== uid;
-  return { ...query, data: isWithheld ? null : query.data };
+  return useLiveDocument(paths.jobRequest(jobId), jobRequestSchema);
 }
 
 /** Live. The data is null before the first message, once it is gone, and for anyone but its members. */

@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import { readDocument, watchDocument } from '../services/firestore';
 import { logFailure } from '../services/notices';
 import { reasonOf } from '../transforms/failure';
+import { nullIfRefused } from '../transforms/nullIfRefused';
 import { useSession } from './useSession';
 
 const keyOf = (path: string) => ['document', path];
@@ -23,12 +24,6 @@ export function useLiveDocument<T>(path: string, schema: z.ZodType<T>) {
 
   return useQuery({
     queryKey: keyOf(path),
-    queryFn: () =>
-      readDocument(session, path, schema).catch((error: unknown) => {
-        if (reasonOf(error) !== 'notAllowed') {
-          throw error;
-        }
-        return null;
-      }),
+    queryFn: () => readDocument(session, path, schema).catch(nullIfRefused),
   });
 }

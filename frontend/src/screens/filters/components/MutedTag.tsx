@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, radius, sizes, space } from '../../../shared/theme';
@@ -20,7 +20,9 @@ export function MutedTag({ tag, onUnmute }: Props) {
       style={[layout.row, layout.shrink, styles.tag]}
     >
       <Text variant="cardTitle" style={layout.shrink}>{`#${tag}`}</Text>
-      <X size={sizes.smallIcon} color={colors.secondary} />
+      <View>
+        <X size={sizes.smallIcon} color={colors.secondary} />
+      </View>
     </Touchable>
   );
 }

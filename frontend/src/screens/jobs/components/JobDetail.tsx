@@ -21,7 +21,7 @@ export function JobDetail({ job }: { job: JobRequest }) {
       </View>
       <UserRow uid={job.ownerId} />
       <Section>
-        <View style={layout.wrap}>
+        <View style={[layout.wrap, styles.terms]}>
           <View style={styles.term}>
             <Text variant="heading">{t('jobs.budget')}</Text>
             <Text variant="title" color="accentText">
@@ -42,5 +42,6 @@ export function JobDetail({ job }: { job: JobRequest }) {
 
 const styles = StyleSheet.create({
   detail: { gap: space.lg },
+  terms: { columnGap: space.xl },
   term: { flexGrow: 1, gap: space.xs },
 });

@@ -27,7 +27,12 @@ export function Bubble({ row, onSendAgain, onRemove }: Props) {
         </Text>
       )}
       <View style={[styles.bubble, isOwn ? styles.own : styles.others]}>
-        <Text testID="message" color="title" selectable>
+        <Text
+          testID="message"
+          color="title"
+          selectable
+          accessibilityHint={t(isOwn ? 'jobs.thread.yours' : 'jobs.thread.theirs')}
+        >
           {row.text}
         </Text>
       </View>

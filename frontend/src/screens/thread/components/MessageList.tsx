@@ -2,13 +2,14 @@ import type { ThreadMessage } from '@meguri/domain/job';
 import Lock from 'lucide-react-native/icons/lock';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Message } from '../../../shared/components/Message';
 import { Pending } from '../../../shared/components/Pending';
 import { Text } from '../../../shared/components/Text';
+import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { useLoadMore } from '../../../shared/hooks/useLoadMore';
 import type { Paged } from '../../../shared/hooks/usePaged';
-import { space } from '../../../shared/theme';
+import { sizes, space } from '../../../shared/theme';
 import { layout } from '../../../shared/theme/layout';
 import type { Row } from '../ThreadTransform';
 import type { Outbox } from '../useOutbox';
@@ -27,6 +28,7 @@ const FOLLOW_AT_END = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
 /** Inverted, so that it rests on the newest message as the keyboard comes and goes. */
 export function MessageList({ messages, outbox, ref }: Props) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const onEndReached = useLoadMore(messages);
   return (
     <FlatList
@@ -41,6 +43,7 @@ export function MessageList({ messages, outbox, ref }: Props) {
           onRemove={() => outbox.remove(item)}
         />
       )}
+      ListHeaderComponent={<View style={!isOnline && styles.underOfflineBanner} />}
       ListFooterComponent={
         !messages.items || messages.hasMore ? (
           <Pending query={{ ...messages, refetch: messages.retry }} />
@@ -64,4 +67,5 @@ export function MessageList({ messages, outbox, ref }: Props) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  underOfflineBanner: { height: sizes.touch },
 });

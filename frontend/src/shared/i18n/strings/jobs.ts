@@ -110,6 +110,8 @@ export const jobs = {
     },
     works: { en: 'See works', ja: '作品を見る' },
     message: { en: 'Message', ja: 'メッセージ' },
+    yours: { en: 'Your message', ja: '自分のメッセージ' },
+    theirs: { en: 'Their message', ja: '相手のメッセージ' },
     send: { en: 'Send', ja: '送信' },
     sending: { en: 'Sending…', ja: '送信中…' },
     notSent: { en: 'Not sent', ja: '未送信' },
