@@ -24,7 +24,7 @@ const MARKS = [
   '\n',
   ' ',
 ];
-const NOTES = ['［＃', '］', '［＃改ページ］', '［＃「漢」に傍点］'];
+const NOTES = ['［＃', '］', '［＃改ページ］', '［＃「漢」に傍点］', '［＃「漢」は大見出し］'];
 const LETTERS = ['漢', '𠮷', 'あ', 'ア', 'Z', '🐇'];
 const soupOf = pieces =>
   fc.string({ unit: fc.constantFrom(...pieces), maxLength: 60, size: 'max' });
@@ -55,6 +55,9 @@ describe('the notation', () => {
     ['猫［＃「犬」に傍点］', ['猫']],
     ['本｜《題名》', ['本《題名》']],
     ['[chapter:一 [[rb:朝 > あさ]]]\n本文\n[newpage]\n次', ['<一 朝>', '本文', '<page>', '次']],
+    ['［＃５字下げ］一［＃「一」は中見出し］\n本文', ['<一>', '本文']],
+    ['その一［＃「一」は中見出し］', ['その一']],
+    ['前[newpage][newpage]後', ['前', '<page>', '後']],
     ['前［＃改ページ］後', ['前', '<page>', '後']],
     ['［＃ここから２字下げ］\n詩', ['詩']],
     ['　一\n\n\n  two', ['　一', '', '', '  two']],
@@ -159,7 +162,7 @@ describe('chunks', () => {
   });
 
   test('are described by the outline', () => {
-    expect(toOutline(['序《じょ》\n', 'あ\n[chapter:二]\n𠮷'])).toEqual({
+    expect(toOutline(['序《じょ》\n', '朝《あさ》\n[chapter:二]\n𠮷'])).toEqual({
       chunkLengths: [2, 5],
       chapters: [{ title: '二', chunk: 1, offset: 2 }],
     });

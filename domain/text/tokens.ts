@@ -25,6 +25,7 @@ const MARKUP = new RegExp(
   'g',
 );
 const EMPHASIS_NOTE = /^「(.+)」に傍点$/;
+const HEADING_NOTE = /^「(.+)」は[大中小]見出し$/;
 const PAGE_BREAK_NOTE = '改ページ';
 
 const MAX_IMPLIED_BASE_UNITS = 40;
@@ -84,7 +85,7 @@ function addMarkup(tokens: Token[], match: RegExpExecArray): boolean {
   }
   if (note) {
     emphasizeTail(tokens, EMPHASIS_NOTE.exec(note)?.[1] ?? '');
-    return add({ kind: 'note', text: '' });
+    return addHeading(tokens, note, range.end) || add({ kind: 'note', text: '' });
   }
   if (chapter) {
     const title = visibleText(chapter).trim();
@@ -121,6 +122,17 @@ function addImpliedRuby(tokens: Token[], ruby: string, end: number): boolean {
   }
   const [head, baseToken] = splitTail(before, base[0].length);
   tokens.splice(index, Infinity, ...head, { ...baseToken, ruby, end });
+  return true;
+}
+
+/** `一［＃「一」は中見出し］` makes a chapter of the plain text that it repeats. */
+function addHeading(tokens: Token[], note: string, end: number): boolean {
+  const title = HEADING_NOTE.exec(note)?.[1];
+  const before = tokens.at(-1);
+  if (!before || !isVerbatim(before) || before.text.trim() !== title) {
+    return false;
+  }
+  tokens.splice(-1, 1, { kind: 'chapter', text: before.text, start: before.start, end });
   return true;
 }
 
