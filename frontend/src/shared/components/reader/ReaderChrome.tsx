@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +23,8 @@ export function ReaderChrome({ title, isShown, onShow, actions, children }: Prop
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
+  // From iOS 26 a swipe to the right goes back from anywhere. Here it has to turn the page.
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   if (!isShown) {
     // A screen reader cannot aim at the middle of the page, so it gets an unseen button.
