@@ -1,14 +1,15 @@
-import type { Cut } from '@meguri/domain/imagePlan';
-import type { ImageEditor, ImageFile } from '../../frontend/src/shared/ports/files';
+import type { Cut, Size } from '@meguri/domain/imagePlan';
+import type { ImageEditor, ImageFile, SourceImage } from '../../frontend/src/shared/ports/files';
 
-/** Decoding turns an image upright and into sRGB, and a canvas carries no metadata over. */
+/** Decoding turns an image into sRGB, and a canvas carries no metadata over. */
 export const canvasImageEditor: ImageEditor = {
   render: (source, cuts) =>
     withBitmap(source, async bitmap => {
+      const picture = upright(bitmap, source);
       const files: ImageFile[] = [];
       for (const cut of cuts) {
         const type = 'image/webp';
-        const blob = await draw(bitmap, cut).canvas.convertToBlob({
+        const blob = await draw(picture, cut).canvas.convertToBlob({
           type,
           quality: cut.quality / 100,
         });
@@ -35,26 +36,39 @@ async function withBitmap<T>(file: ImageFile, work: (bitmap: ImageBitmap) => T |
   }
 }
 
-function draw(bitmap: ImageBitmap, { region, size, flattenOnWhite }: Omit<Cut, 'quality'>) {
-  const context = new OffscreenCanvas(size.width, size.height).getContext('2d');
+function blankCanvas({ width, height }: Size) {
+  const context = new OffscreenCanvas(width, height).getContext('2d');
   if (!context) {
     throw new Error('This browser has no 2D canvas.');
   }
+  return context;
+}
+
+const QUARTER_TURNS_BY_ORIENTATION = [0, 0, 0, 2, 2, 3, 1, 1, 3];
+const MIRRORED_ORIENTATIONS = [2, 4, 5, 7];
+
+/** Chromium applies the orientation of a JPEG or a PNG as it decodes, but not that of a WebP. */
+function upright(bitmap: ImageBitmap, source: SourceImage): CanvasImageSource {
+  const { mimeType, orientation, width, height } = source;
+  if (mimeType !== 'image/webp' || orientation === 1) {
+    return bitmap;
+  }
+  const context = blankCanvas(source);
+  context.translate(width / 2, height / 2);
+  context.rotate(((QUARTER_TURNS_BY_ORIENTATION[orientation] ?? 0) * Math.PI) / 2);
+  context.scale(MIRRORED_ORIENTATIONS.includes(orientation) ? -1 : 1, 1);
+  context.drawImage(bitmap, -bitmap.width / 2, -bitmap.height / 2);
+  return context.canvas;
+}
+
+function draw(picture: CanvasImageSource, { region, size, flattenOnWhite }: Omit<Cut, 'quality'>) {
+  const context = blankCanvas(size);
   if (flattenOnWhite) {
     context.fillStyle = 'white';
     context.fillRect(0, 0, size.width, size.height);
   }
+  const { x, y, width, height } = region;
   context.imageSmoothingQuality = 'high';
-  context.drawImage(
-    bitmap,
-    region.x,
-    region.y,
-    region.width,
-    region.height,
-    0,
-    0,
-    size.width,
-    size.height,
-  );
+  context.drawImage(picture, x, y, width, height, 0, 0, size.width, size.height);
   return context;
 }

@@ -181,8 +181,8 @@ test('images: a bad file is refused by name and cause, and the others stay', asy
 });
 
 /** A picture whose upright top left is red, stored the way that a camera would in this orientation. */
-async function aPhoto(orientation) {
-  const corner = await anImage({ width: 40, height: 30, color: 'red' });
+async function aPhoto(orientation, format) {
+  const corner = await anImage({ width: 64, height: 16, color: 'red' });
   const upright = await sharp(await anImage({ width: 120, height: 80, color: 'blue' }))
     .composite([{ input: corner, left: 0, top: 0 }])
     .toBuffer();
@@ -193,7 +193,7 @@ async function aPhoto(orientation) {
   const photo = sharp(turned)
     .withMetadata({ orientation })
     .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '35/1 41/1 0/1' } });
-  return aFile(`${orientation}.jpg`, await photo.jpeg().toBuffer());
+  return aFile(`${orientation}.${format}`, await photo.toFormat(format).toBuffer());
 }
 
 test('images: stored files are upright, bare of metadata, true in colour, and sliced if long', async ({
@@ -206,7 +206,7 @@ test('images: stored files are upright, bare of metadata, true in colour, and sl
     aFile('profiled.jpg', await profiled.jpeg({ quality: 100 }).toBuffer()),
     aFile('strip.png', await anImage({ width: 800, height: 20_000 })),
     aFile('large.png', await anImage({ width: 5_000, height: 1_000 })),
-    ...range(1, 9).map(aPhoto),
+    ...['jpg', 'png', 'webp'].flatMap(format => range(1, 9).map(turn => aPhoto(turn, format))),
   ]);
   const work = await publish(page);
   const [transparent, coloured, strip, large, ...photos] = await pagesOf(work);
@@ -216,11 +216,11 @@ test('images: stored files are upright, bare of metadata, true in colour, and sl
   expect(isNear(await colorAt(readBlob(coloured.blobPath)), [200, 60, 40])).toBe(true);
   expect(strip).toMatchObject({ width: 800, height: 20_000, sliceHeight: 4_000, full: null });
   expect(large).toMatchObject({ width: 1_200, full: { width: 4_096 } });
-  expect(photos).toHaveLength(8);
-  for (const photo of photos) {
-    expect(photo).toMatchObject({ width: 120, height: 80 });
-    expect(isNear(await colorAt(readBlob(photo.blobPath), 10, 10), [255, 0, 0])).toBe(true);
-  }
+  const isUpright = async ({ width, height, blobPath }) =>
+    width > height &&
+    isNear(await colorAt(readBlob(blobPath), 52, 6), [255, 0, 0]) &&
+    isNear(await colorAt(readBlob(blobPath), 6, 34), [0, 0, 255]);
+  expect(await Promise.all(photos.map(isUpright))).toEqual(Array(24).fill(true));
   for (const blobPath of filesOf(creator)) {
     const { exif, xmp, iptc } = await sharp(readBlob(blobPath)).metadata();
     expect({ exif, xmp, iptc }).toEqual({});

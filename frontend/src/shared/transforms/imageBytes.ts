@@ -1,7 +1,9 @@
 import { planPage } from '@meguri/domain/imagePlan';
 import { LIMITS } from '@meguri/domain/limits';
 import { attempt } from 'es-toolkit';
+import ExifReader from 'exifreader';
 import { imageMeta } from 'image-meta';
+import { z } from 'zod';
 import type { ImageFile, SourceImage } from '../ports/files';
 import { Failure } from './failure';
 
@@ -17,6 +19,8 @@ const JPEG_END = [0xff, 0xd9];
 const PNG_END = [0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82];
 const RIFF_HEADER_BYTES = 8;
 const FIRST_SIDEWAYS_ORIENTATION = 5;
+
+const orientationSchema = z.int().min(1).max(8).catch(1);
 
 const FORMATS: Record<string, Format> = {
   jpg: { mimeType: 'image/jpeg', isComplete: bytes => holds(bytes, JPEG_END, findScan(bytes)) },
@@ -34,7 +38,7 @@ export function describeImage(bytes: Uint8Array): Omit<SourceImage, 'uri'> {
   if (!meta || !format) {
     throw new Failure('imageFormat');
   }
-  const orientation = meta.orientation ?? 1;
+  const orientation = orientationOf(bytes);
   const size =
     orientation >= FIRST_SIDEWAYS_ORIENTATION
       ? { width: meta.height, height: meta.width }
@@ -51,6 +55,13 @@ export function describeImage(bytes: Uint8Array): Omit<SourceImage, 'uri'> {
     throw new Failure('imageDamaged');
   }
   return { ...size, mimeType: format.mimeType, orientation };
+}
+
+/** PNG and WebP can carry an orientation too. Metadata that cannot be read turns nothing. */
+function orientationOf(bytes: Uint8Array): number {
+  const buffer = bytes.buffer.slice(bytes.byteOffset, bytes.byteOffset + bytes.length);
+  const [, tags] = attempt(() => ExifReader.load(buffer, { includeTags: { exif: ['Orientation'] } }));
+  return orientationSchema.parse(tags?.Orientation?.value);
 }
 
 function viewOf(bytes: Uint8Array): DataView {
