@@ -1,7 +1,7 @@
 import type { Genre } from '@meguri/domain/genre';
 import type { Page } from '../../shared/transforms/page';
 
-const PAGE_SIZE = 20;
+export const PAGE_SIZE = 20;
 const MAX_READ_SIZE = 160;
 
 export interface FeedFilter {
@@ -14,7 +14,6 @@ export interface Draw extends FeedFilter {
   start: number;
   /** The first work of the set before, which this one does not begin with if it can help it. */
   notFirstId: string | null;
-  drawnAtMs: number;
 }
 
 interface Keyed {
