@@ -1,35 +1,12 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
-import { BlockedUsersScreen } from '../screens/blocked-users/BlockedUsersScreen';
-import { DeleteAccountScreen } from '../screens/delete-account/DeleteAccountScreen';
-import { EditProfileScreen } from '../screens/edit-profile/EditProfileScreen';
+import { Suspense, useEffect, useMemo, type ReactElement } from 'react';
 import { TagFeedScreen } from '../screens/feed/TagFeedScreen';
-import { FiltersScreen } from '../screens/filters/FiltersScreen';
-import { FollowsScreen } from '../screens/follows/FollowsScreen';
-import { ImageReaderScreen } from '../screens/image-reader/ImageReaderScreen';
-import { JobFormScreen } from '../screens/job-form/JobFormScreen';
-import { JobScreen } from '../screens/jobs/JobScreen';
-import { MyJobsScreen } from '../screens/jobs/MyJobsScreen';
-import { LikedWorksScreen } from '../screens/liked-works/LikedWorksScreen';
-import { CaseScreen } from '../screens/moderation/CaseScreen';
-import { ModerationScreen } from '../screens/moderation/ModerationScreen';
-import { PointsScreen } from '../screens/points/PointsScreen';
-import { DraftsScreen } from '../screens/post/DraftsScreen';
-import { PostScreen } from '../screens/post/PostScreen';
-import { PostingDefaultsScreen } from '../screens/post/PostingDefaultsScreen';
-import { ProfileScreen } from '../screens/profile/ProfileScreen';
-import { RecentWorksScreen } from '../screens/recent-works/RecentWorksScreen';
-import { SearchScreen } from '../screens/search/SearchScreen';
-import { SeriesScreen } from '../screens/series/SeriesScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { TextReaderScreen } from '../screens/text-reader/TextReaderScreen';
-import { ThreadScreen } from '../screens/thread/ThreadScreen';
-import { UnlockedWorksScreen } from '../screens/unlocked-works/UnlockedWorksScreen';
 import { WorkScreen } from '../screens/work/WorkScreen';
 import { CrashGuard } from '../shared/components/CrashGuard';
 import { useSession } from '../shared/hooks/useSession';
 import { colors } from '../shared/theme';
+import { later, preloadLaterScreens } from './later';
 import { linkingOptions, stateFromLink } from './linking';
 import type { StackParams } from './routes';
 import { Tabs } from './Tabs';
@@ -56,14 +33,47 @@ interface ScreenLayoutProps {
 function guardScreen({ children, navigation }: ScreenLayoutProps) {
   return (
     <CrashGuard onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
-      {children}
+      <Suspense>{children}</Suspense>
     </CrashGuard>
   );
 }
 
+const SCREENS = (
+  <>
+    <Stack.Screen name="Tabs" component={Tabs} />
+    <Stack.Screen name="TagFeed" component={TagFeedScreen} />
+    <Stack.Screen name="Search" component={later(all => all.SearchScreen)} />
+    <Stack.Screen name="RecentWorks" component={later(all => all.RecentWorksScreen)} />
+    <Stack.Screen name="Work" component={WorkScreen} />
+    <Stack.Screen name="Series" component={later(all => all.SeriesScreen)} />
+    <Stack.Screen name="ImageReader" component={later(all => all.ImageReaderScreen)} />
+    <Stack.Screen name="TextReader" component={later(all => all.TextReaderScreen)} />
+    <Stack.Screen name="Post" component={later(all => all.PostScreen)} />
+    <Stack.Screen name="Drafts" component={later(all => all.DraftsScreen)} />
+    <Stack.Screen name="PostingDefaults" component={later(all => all.PostingDefaultsScreen)} />
+    <Stack.Screen name="Profile" component={later(all => all.ProfileScreen)} />
+    <Stack.Screen name="EditProfile" component={later(all => all.EditProfileScreen)} />
+    <Stack.Screen name="Follows" component={later(all => all.FollowsScreen)} />
+    <Stack.Screen name="LikedWorks" component={later(all => all.LikedWorksScreen)} />
+    <Stack.Screen name="UnlockedWorks" component={later(all => all.UnlockedWorksScreen)} />
+    <Stack.Screen name="Points" component={later(all => all.PointsScreen)} />
+    <Stack.Screen name="Job" component={later(all => all.JobScreen)} />
+    <Stack.Screen name="JobForm" component={later(all => all.JobFormScreen)} />
+    <Stack.Screen name="MyJobs" component={later(all => all.MyJobsScreen)} />
+    <Stack.Screen name="Thread" component={later(all => all.ThreadScreen)} />
+    <Stack.Screen name="Settings" component={later(all => all.SettingsScreen)} />
+    <Stack.Screen name="Filters" component={later(all => all.FiltersScreen)} />
+    <Stack.Screen name="BlockedUsers" component={later(all => all.BlockedUsersScreen)} />
+    <Stack.Screen name="DeleteAccount" component={later(all => all.DeleteAccountScreen)} />
+    <Stack.Screen name="Moderation" component={later(all => all.ModerationScreen)} />
+    <Stack.Screen name="ModerationCase" component={later(all => all.CaseScreen)} />
+  </>
+);
+
 export function AppNavigator({ firstLink }: { firstLink: string | null }) {
   const { operator } = useSession();
   const linking = useMemo(() => linkingOptions(operator), [operator]);
+  useEffect(preloadLaterScreens, []);
   return (
     <NavigationContainer
       theme={theme}
@@ -72,33 +82,7 @@ export function AppNavigator({ firstLink }: { firstLink: string | null }) {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="TagFeed" component={TagFeedScreen} />
-        <Stack.Screen name="Search" component={SearchScreen} />
-        <Stack.Screen name="RecentWorks" component={RecentWorksScreen} />
-        <Stack.Screen name="Work" component={WorkScreen} />
-        <Stack.Screen name="Series" component={SeriesScreen} />
-        <Stack.Screen name="ImageReader" component={ImageReaderScreen} />
-        <Stack.Screen name="TextReader" component={TextReaderScreen} />
-        <Stack.Screen name="Post" component={PostScreen} />
-        <Stack.Screen name="Drafts" component={DraftsScreen} />
-        <Stack.Screen name="PostingDefaults" component={PostingDefaultsScreen} />
-        <Stack.Screen name="Profile" component={ProfileScreen} />
-        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-        <Stack.Screen name="Follows" component={FollowsScreen} />
-        <Stack.Screen name="LikedWorks" component={LikedWorksScreen} />
-        <Stack.Screen name="UnlockedWorks" component={UnlockedWorksScreen} />
-        <Stack.Screen name="Points" component={PointsScreen} />
-        <Stack.Screen name="Job" component={JobScreen} />
-        <Stack.Screen name="JobForm" component={JobFormScreen} />
-        <Stack.Screen name="MyJobs" component={MyJobsScreen} />
-        <Stack.Screen name="Thread" component={ThreadScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Filters" component={FiltersScreen} />
-        <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
-        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-        <Stack.Screen name="Moderation" component={ModerationScreen} />
-        <Stack.Screen name="ModerationCase" component={CaseScreen} />
+        {SCREENS}
       </Stack.Navigator>
     </NavigationContainer>
   );

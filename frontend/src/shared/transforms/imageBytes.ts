@@ -60,7 +60,9 @@ export function describeImage(bytes: Uint8Array): Omit<SourceImage, 'uri'> {
 /** PNG and WebP can carry an orientation too. Metadata that cannot be read turns nothing. */
 function orientationOf(bytes: Uint8Array): number {
   const buffer = bytes.buffer.slice(bytes.byteOffset, bytes.byteOffset + bytes.length);
-  const [, tags] = attempt(() => ExifReader.load(buffer, { includeTags: { exif: ['Orientation'] } }));
+  const [, tags] = attempt(() =>
+    ExifReader.load(buffer, { includeTags: { exif: ['Orientation'] } }),
+  );
   return orientationSchema.parse(tags?.Orientation?.value);
 }
 

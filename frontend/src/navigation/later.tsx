@@ -1,0 +1,24 @@
+import { once } from 'es-toolkit';
+import { use, type ComponentType } from 'react';
+import type * as LaterScreens from './laterScreens';
+
+const PRELOAD_AFTER_MS = 2_000;
+
+let loaded: typeof LaterScreens | undefined;
+const load = once(async () => (loaded = await import('./laterScreens')));
+
+/** Loads them once the first screen is up, so that opening one has nothing to wait for. */
+export function preloadLaterScreens(): () => void {
+  const timer = setTimeout(() => void load(), PRELOAD_AFTER_MS);
+  return () => clearTimeout(timer);
+}
+
+/** Unlike `lazy`, this does not suspend for code that has been loaded already. */
+export function later<Props extends object>(
+  pick: (screens: typeof LaterScreens) => ComponentType<Props>,
+): ComponentType<Props> {
+  return function LaterScreen(props) {
+    const Screen = pick(loaded ?? use(load()));
+    return <Screen {...props} />;
+  };
+}

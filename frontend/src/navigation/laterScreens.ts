@@ -1,0 +1,25 @@
+// The screens that a launch does not wait for.
+export { BlockedUsersScreen } from '../screens/blocked-users/BlockedUsersScreen';
+export { DeleteAccountScreen } from '../screens/delete-account/DeleteAccountScreen';
+export { EditProfileScreen } from '../screens/edit-profile/EditProfileScreen';
+export { FiltersScreen } from '../screens/filters/FiltersScreen';
+export { FollowsScreen } from '../screens/follows/FollowsScreen';
+export { ImageReaderScreen } from '../screens/image-reader/ImageReaderScreen';
+export { JobFormScreen } from '../screens/job-form/JobFormScreen';
+export { JobScreen } from '../screens/jobs/JobScreen';
+export { MyJobsScreen } from '../screens/jobs/MyJobsScreen';
+export { LikedWorksScreen } from '../screens/liked-works/LikedWorksScreen';
+export { CaseScreen } from '../screens/moderation/CaseScreen';
+export { ModerationScreen } from '../screens/moderation/ModerationScreen';
+export { PointsScreen } from '../screens/points/PointsScreen';
+export { DraftsScreen } from '../screens/post/DraftsScreen';
+export { PostScreen } from '../screens/post/PostScreen';
+export { PostingDefaultsScreen } from '../screens/post/PostingDefaultsScreen';
+export { ProfileScreen } from '../screens/profile/ProfileScreen';
+export { RecentWorksScreen } from '../screens/recent-works/RecentWorksScreen';
+export { SearchScreen } from '../screens/search/SearchScreen';
+export { SeriesScreen } from '../screens/series/SeriesScreen';
+export { SettingsScreen } from '../screens/settings/SettingsScreen';
+export { TextReaderScreen } from '../screens/text-reader/TextReaderScreen';
+export { ThreadScreen } from '../screens/thread/ThreadScreen';
+export { UnlockedWorksScreen } from '../screens/unlocked-works/UnlockedWorksScreen';
