@@ -1,6 +1,17 @@
+import type { StackPorts } from '../dev/addresses';
 import { requireChromium } from '../test/stack/prerequisites';
 import { startTestStack } from '../test/stack/testStack';
+import { findMissingIndexes } from './support/missingIndexes';
 import { runScript, succeeds } from './support/runScript';
+
+async function hasEveryIndex(ports: StackPorts): Promise<boolean> {
+  const missing = await findMissingIndexes(ports);
+  missing.forEach(index => console.error(`✘ firestore/ lacks the index ${JSON.stringify(index)}`));
+  if (missing.length === 0) {
+    console.log('✓ Every query that the tests ran has its index in firestore/.');
+  }
+  return missing.length === 0;
+}
 
 runScript(async () => {
   // Stays set if a signal ends the run.
@@ -12,6 +23,7 @@ runScript(async () => {
     const results = [
       await succeeds('jest', ['--runInBand']),
       await succeeds('playwright', ['test']),
+      await hasEveryIndex(stack.ports),
     ];
     process.exitCode = results.every(Boolean) ? 0 : 1;
   } finally {
