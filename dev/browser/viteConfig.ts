@@ -31,6 +31,7 @@ export function viteConfig({ ports, mode, outDir }: Options): InlineConfig {
     optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
     build: { outDir: resolve(outDir), emptyOutDir: true, rolldownOptions: { moduleTypes } },
     server,
-    preview: server,
+    // A phone has its script at hand, so a second start should not ask for it again.
+    preview: { ...server, headers: { 'Cache-Control': 'max-age=3600' } },
   };
 }

@@ -116,3 +116,15 @@ export async function eventually(check, timeoutMs = 45_000) {
     }
   }
 }
+
+/** Fills the database without setting off a trigger for each document. */
+export async function withoutTriggers(work) {
+  const tell = what =>
+    fetch(`http://${LOOPBACK}:${ports.hub}/functions/${what}BackgroundTriggers`, { method: 'PUT' });
+  await tell('disable');
+  try {
+    await work();
+  } finally {
+    await tell('enable');
+  }
+}
