@@ -39,7 +39,6 @@ export const logEntrySchema = z.object({
   moderatorId: z.string(),
   createdAt: instantSchema,
 });
-export type LogEntry = z.infer<typeof logEntrySchema>;
 
 const visibilitySchema = z.enum(['public', 'buyersOnly', 'hidden', 'gone']);
 export type Visibility = z.infer<typeof visibilitySchema>;

@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Message } from '../../shared/components/Message';
 import { PagedList } from '../../shared/components/PagedList';
+import { PillBar } from '../../shared/components/PillBar';
 import { layout } from '../../shared/theme/layout';
 import { CaseRow } from './components/CaseRow';
 import { ModeratorsOnly } from './components/ModeratorsOnly';
-import { PillBar } from './components/PillBar';
 import { useCases } from './useModeration';
 
 export function ModerationScreen() {

@@ -10,11 +10,11 @@ interface Props {
 
 export function BlockDialog({ uid, onClose }: Props) {
   const { t } = useTranslation();
-  const name = useProfile(uid).data?.displayName;
+  const handle = useProfile(uid).data?.handle;
   const block = useBlock(uid);
   return (
     <ConfirmDialog
-      title={name ? t('safety.block.title', { name }) : t('safety.block.menu')}
+      title={handle ? t('safety.block.title', { handle }) : t('safety.block.menu')}
       message={t('safety.block.message')}
       confirmLabel={t('safety.block.confirm')}
       onConfirm={block.mutate}

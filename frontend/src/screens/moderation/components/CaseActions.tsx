@@ -2,11 +2,12 @@ import { actionsFor, type Action } from '@meguri/domain/moderation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BottomBar } from '../../../shared/components/BottomBar';
 import { Button } from '../../../shared/components/Button';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { Text } from '../../../shared/components/Text';
 import { useSession } from '../../../shared/hooks/useSession';
-import { colors, space } from '../../../shared/theme';
+import { space } from '../../../shared/theme';
 import { layout } from '../../../shared/theme/layout';
 import type { CaseFile } from '../ModerationService';
 import { useDecision } from '../useModeration';
@@ -23,19 +24,21 @@ export function CaseActions({ reported }: { reported: CaseFile }) {
   }
 
   return (
-    <View style={[layout.wrap, styles.bar]}>
+    <BottomBar>
       {isOwnCase ? (
         <Text variant="note">{t('moderation.ownCase')}</Text>
       ) : (
-        actionsFor(reported.status, reported.standing).map(action => (
-          <Button
-            key={action}
-            variant={action === 'hide' ? 'filled' : 'outlined'}
-            label={t(`moderation.actions.${action}.label`)}
-            onPress={() => setAsked(action)}
-            style={styles.action}
-          />
-        ))
+        <View style={layout.wrap}>
+          {actionsFor(reported.status, reported.standing).map(action => (
+            <Button
+              key={action}
+              variant={action === 'hide' ? 'filled' : 'outlined'}
+              label={t(`moderation.actions.${action}.label`)}
+              onPress={() => setAsked(action)}
+              style={styles.action}
+            />
+          ))}
+        </View>
       )}
       {asked && (
         <ConfirmDialog
@@ -48,11 +51,10 @@ export function CaseActions({ reported }: { reported: CaseFile }) {
           error={decision.error}
         />
       )}
-    </View>
+    </BottomBar>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: space.lg, paddingVertical: space.md, backgroundColor: colors.card },
   action: { flexGrow: 1, paddingHorizontal: space.md },
 });

@@ -39,7 +39,7 @@ export function CopyDetails({ copy }: { copy: Copy }) {
       <View style={styles.head}>
         <CopyPicture copy={copy} width={80} />
         <View style={[layout.fill, layout.stack]}>
-          <Text variant="title">{titleOf(copy)}</Text>
+          <Text variant="strong">{titleOf(copy)}</Text>
           <View style={layout.wrap}>
             {labels.map(label => (
               <Badge key={label} label={label} />

@@ -51,10 +51,9 @@ const actions = {
 
 export const moderation = {
   actions,
-  title: { en: 'Moderation queue', ja: '通報の管理' },
+  title: { en: 'Moderation queue', ja: 'モデレーション' },
   case: { en: 'Review', ja: '通報の確認' },
   moderatorsOnly: { en: 'Only moderators can open this.', ja: 'この画面は運営専用です。' },
-  show: { en: 'Show', ja: '表示' },
   status: {
     open: { en: 'Open', ja: '未対応' },
     actioned: { en: 'Actioned', ja: '対応済み' },

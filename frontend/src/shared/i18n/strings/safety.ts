@@ -36,7 +36,7 @@ export const safety = {
   },
   block: {
     menu: { en: 'Block this user', ja: 'このユーザーをブロック' },
-    title: { en: 'Block {{name}}?', ja: '{{name}}さんをブロックしますか？' },
+    title: { en: 'Block @{{handle}}?', ja: '@{{handle}} さんをブロックしますか？' },
     message: {
       en: 'You will no longer see their works, requests or messages. Follows end both ways, and neither of you can follow, like or message the other. They are not notified.',
       ja: '相手の作品・依頼・メッセージが表示されなくなります。お互いのフォローは解除され、フォロー・いいね・メッセージもできなくなります。相手には通知されません。',
@@ -49,7 +49,7 @@ export const safety = {
   },
   blocked: {
     empty: {
-      en: 'You have not blocked anyone. You can block from the menu of a work, profile or thread.',
+      en: 'You have not blocked anyone. You can block from the menu of a work, profile or conversation.',
       ja: 'ブロック中のユーザーはいません。作品・プロフィール・メッセージのメニューからブロックできます。',
     },
     note: {
@@ -75,7 +75,7 @@ export const safety = {
         ja: 'すべての作品と、この端末の下書き',
       },
       jobs: {
-        en: 'Your job requests, and your threads on both sides',
+        en: 'Your job requests, and your conversations on both sides',
         ja: '依頼とメッセージ（相手の画面からも消えます）',
       },
       points: {

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Pill } from '../../../shared/components/Pill';
-import { layout } from '../../../shared/theme/layout';
+import { layout } from '../theme/layout';
+import { Pill } from './Pill';
 
 interface Props<Value extends string> {
   values: readonly Value[];
@@ -10,10 +9,10 @@ interface Props<Value extends string> {
   onChange: (value: NoInfer<Value>) => void;
 }
 
+/** Switches between a few views of one screen. */
 export function PillBar<Value extends string>({ values, chosen, labelOf, onChange }: Props<Value>) {
-  const { t } = useTranslation();
   return (
-    <View role="radiogroup" aria-label={t('moderation.show')} style={[layout.wrap, layout.gutter]}>
+    <View role="radiogroup" style={[layout.wrap, layout.gutter]}>
       {values.map(value => (
         <Pill
           key={value}
