@@ -31,9 +31,9 @@ and leaves behind, for anyone to whom
 it may concern, its pockets on the floor:
 
 a hinge of shell, a length of orange twine,
-a bottle's shoulder, sanded safe to hold.
-I've never found a thing I could call mine
-that wasn't something else's, and was old.
+a bottle’s shoulder, sanded safe to hold.
+I’ve never found a thing I could call mine
+that wasn’t something else’s, and was old.
 
 I take the glass. I leave the rest to lie.
 The sea comes back. It never says goodbye.`,
@@ -45,16 +45,16 @@ The sea comes back. It never says goodbye.`,
     body: `Turn left where the dairy was.
 Go on past what used to be the school.
 
-You'll see a field
+You’ll see a field
 with no elms in it.
 Those are the elms I mean.
 
 Bear right at the spot
-where your mother's hat blew off,
+where your mother’s hat blew off,
 and keep going
 until you feel you should have phoned.
 
-That's us.
+That’s us.
 The light will be on.`,
   }),
   poem({
@@ -109,7 +109,7 @@ Will not be leaving.`,
     caption: 'Written at 4 a.m., floury.',
     tags: 'poetry night work',
     body: `At three the town is mine
-and the fox's.
+and the fox’s.
 
 I fold the dough. It sighs.
 I fold it again.
@@ -117,7 +117,7 @@ Everything I know of patience
 I learned from something
 with one cell.
 
-At six you'll come in, cold,
+At six you’ll come in, cold,
 and say how early it is,
 and I will hand you, in a paper bag,
 the warm end of my day
@@ -128,13 +128,13 @@ to start yours with.`,
     caption: 'Eight lines, two rhymes, one excuse.',
     tags: 'poetry rain rhyme love',
     body: `I only came to bring it back.
-I didn't know that it would rain.
-It's yours, I think: the plain one, black.
+I didn’t know that it would rain.
+It’s yours, I think: the plain one, black.
 I only came to bring it back,
-but now there's water on the track
-and, look at that, I've missed my train.
+but now there’s water on the track
+and, look at that, I’ve missed my train.
 I only came to bring it back.
-I didn't know that it would rain.`,
+I didn’t know that it would rain.`,
   }),
   poem({
     title: 'Averted Vision',
@@ -172,7 +172,7 @@ where I take over:
 a tide line, just above the wrist.
 
 People offer to fix it.
-But it's the only place I know
+But it’s the only place I know
 where we are still
 holding the same thread.`,
   }),
@@ -212,7 +212,7 @@ You have to give
 the last one back.
 
 It is not a bad system.
-I can't think now
+I can’t think now
 why I wanted
 the whole hill.`,
   }),
@@ -227,9 +227,9 @@ The one on two hundred and six is not.
 I have turned down no corners,
 but it falls open by itself
 at the part on the bridge.
-Sorry. You'll see why.
+Sorry. You’ll see why.
 
-Don't trust the doctor.
+Don’t trust the doctor.
 Do trust the aunt.
 
 And when you finish, late,

@@ -27,7 +27,7 @@ const GAG_FRAMES: Region[] = steps(4, (_, row) => ({
   width: 728,
   height: 250,
 }));
-const STRIP = { top: 420, beatHeight: 760 };
+const STRIP = { top: 450, beatHeight: 760 };
 
 /** The alt text of a page: what happens on it, then all that is said. */
 function transcribe(summary: string, actors: Actor[]): string {
@@ -37,11 +37,11 @@ function transcribe(summary: string, actors: Actor[]): string {
     : [summary, ...lines.map(line => `“${line.replaceAll('/', ' ')}”`)].join(' ');
 }
 
-function headline(y: number, text: string, color: string): Svg {
+function headline(text: string, color: string): Svg {
   const size = Math.min(104, (isJapanese(text) ? 690 : 1_200) / text.length);
   return [
-    letter(400, y, size, text, outline(WHITE, size / 5)),
-    letter(400, y, size, text, { fill: darken(color, 0.45) }),
+    letter(400, 300, size, text, outline(WHITE, size / 5)),
+    letter(400, 300, size, text, { fill: darken(color, 0.45) }),
   ];
 }
 
@@ -119,7 +119,7 @@ export function coverPage({
           drawActor(actor, color),
         ),
       ),
-      headline(300, title, color),
+      headline(title, color),
       rect(130, 346, 540, 68, darken(color, 0.45), { rx: 34 }),
       letter(400, 393, 36, subtitle, { fill: WHITE }),
     ],
@@ -147,14 +147,20 @@ export function longStrip({ title, color, summary, depths, beats }: Strip): Pict
       steps(60, t =>
         sparkle(dice.between(0, WIDTH), t * height, dice.between(0.4, 1.3), '#fff3c2'),
       ),
-      headline(230, title, color),
+      headline(title, color),
       beats.map((actor, index) => {
         const side = index % 2 === Number(isJapanese(title)) ? 1 : -1;
         return place(
           { x: 400, y: STRIP.top + index * STRIP.beatHeight, scale: 1.55 },
           disc(side * 95, 270, 150, '#ffffff30'),
           place(
-            { x: side * 95, y: 410, scale: 1.3, turn: dice.between(-7, 7) },
+            {
+              x: side * 95,
+              y: 410,
+              scale: 1.3,
+              turn: dice.between(-7, 7),
+              flip: side > 0 && actor.holds === 'umbrella',
+            },
             drawActor(actor, color),
           ),
           actor.says && balloon(actor.says, [side * -135, 90], [side * 95, 240]),

@@ -23,7 +23,7 @@ const GROUND = '#05070f';
 
 function treeline(dice: Dice): Svg {
   return [
-    rect(0, 1_150, WIDTH, 50, GROUND),
+    rect(0, 1_130, WIDTH, 70, GROUND),
     steps(26, t =>
       pine(dice, [t * WIDTH, 1_180], dice.between(90, 200) + (t - 0.5) ** 2 * 700, GROUND),
     ),

@@ -35,6 +35,7 @@ export function mistyPines(mist: string, trees: string, sunlight?: string): Scen
       const slope = ridge(dice, level, 110);
       const stand = slope.filter(() => dice.chance(0.75 - t * 0.55));
       return [
+        t === 1 && rect(0, 800, WIDTH, 400, downward(fade(trees, 0), fade(trees, 0.8), trees)),
         shape(beneath(slope), color),
         stand.map(([x, y]) =>
           pine(
