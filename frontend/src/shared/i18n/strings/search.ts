@@ -24,7 +24,7 @@ export const search = {
   },
 
   recent: {
-    title: { en: 'Recently viewed', ja: '最近見た作品' },
+    title: { en: 'Recently viewed', ja: '閲覧履歴' },
     empty: {
       en: 'Works you open appear here. The list stays on this device.',
       ja: '開いた作品がここに並びます。履歴はこの端末にだけ保存されます。',
