@@ -80,14 +80,19 @@ test('unlock: no locked text or file path reaches the device before it is paid f
 
   await signIn(page, viewer);
   await expect(link(page, 'Comic')).toBeVisible();
-  for (const { id } of [manga, story]) {
-    await page.goto(`/works/${id}`);
+  for (const path of [`/works/${manga.id}/pages?page=1`, `/works/${story.id}`]) {
+    await page.goto(path);
     await expect(button(page, 'Unlock for 100 points')).toBeVisible();
   }
 
   expect(lockedFiles).not.toEqual([]);
   expect(received(preview)).toEqual(preview);
   expect(received(locked)).toEqual([]);
+
+  // The same recording does see it once it is paid for.
+  await page.goto(`/works/${manga.id}`);
+  await unlock(page, 100);
+  await expect.poll(() => received(lockedFiles)).toEqual(lockedFiles);
 });
 
 test('unlock: a buyer keeps a work that is repriced and deleted, and sees what is gone', async ({
