@@ -89,13 +89,14 @@ export function PageColumn({
           </View>
           {tiles.map(({ slice, page, top, height }, index) => {
             const visible = Math.min(height, frame.height);
+            const overlap = index < tiles.length - 1 ? OVERLAP_PX : 0;
             return (
               <PageImage
                 key={`${page.order}/${slice.blobPath}`}
                 blobPath={slice.blobPath}
                 label={tiles[index - 1]?.page === page ? undefined : labelOf(page)}
                 visiblePart={{ top: clamp(offset - top, 0, height - visible), height: visible }}
-                style={[styles.tile, { top, height: height + OVERLAP_PX }]}
+                style={[styles.tile, { top, height: height + overlap }]}
               />
             );
           })}
