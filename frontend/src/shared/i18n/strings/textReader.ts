@@ -1,1 +1,31 @@
-export const textReader = {} as const;
+export const textReader = {
+  readOn: { en: 'Tap to keep reading', ja: 'タップして続きを読む' },
+  previewEnds: { en: 'The preview ends here', ja: '試し読みはここまでです' },
+  position: { en: 'Position', ja: '位置' },
+  percent: { en: '{{value}}%', ja: '{{value}}%' },
+  nextPage: { en: 'Next page', ja: '次のページ' },
+  previousPage: { en: 'Previous page', ja: '前のページ' },
+  contents: { en: 'Contents', ja: '目次' },
+  appearance: { en: 'Appearance', ja: '表示設定' },
+  direction: { en: 'Direction', ja: '組み方向' },
+  size: { en: 'Size', ja: '文字サイズ' },
+  smaller: { en: 'Smaller text', ja: '文字を小さく' },
+  larger: { en: 'Larger text', ja: '文字を大きく' },
+  spacing: { en: 'Spacing', ja: '行間' },
+  spacings: {
+    tight: { en: 'Tight', ja: '狭い' },
+    normal: { en: 'Normal', ja: '標準' },
+    wide: { en: 'Wide', ja: '広い' },
+  },
+  face: { en: 'Typeface', ja: '書体' },
+  faces: {
+    serif: { en: 'Serif', ja: '明朝' },
+    sans: { en: 'Sans', ja: 'ゴシック' },
+  },
+  paper: { en: 'Paper', ja: '背景色' },
+  papers: {
+    dark: { en: 'Dark', ja: 'ダーク' },
+    light: { en: 'Light', ja: '白' },
+    sepia: { en: 'Sepia', ja: '生成り' },
+  },
+} as const;
