@@ -1,0 +1,107 @@
+import { toOutline } from '@meguri/domain/text/outline';
+import fc from 'fast-check';
+import { setColumns } from '../../../shared/components/prose/layout/columns';
+import { chunksNear, findQuote, percentAt, toBook } from '../BookTransform';
+import { openAt, paginate } from '../PageTransform';
+
+fc.configureGlobal({ seed: 20270107, numRuns: 200 });
+
+const BLOCKS = ['短い\n', `${'長'.repeat(45)}\n`, '\n', '[newpage]\n', '[chapter:章]\n'];
+const anyReading = fc
+  .record({
+    chunks: fc.array(fc.constantFrom(...BLOCKS), { minLength: 1, maxLength: 40, size: 'max' }),
+    place: fc.nat(),
+    columnsPerPage: fc.integer({ min: 1, max: 9 }),
+  })
+  .map(({ chunks, place, columnsPerPage }) => {
+    const book = toBook(toOutline(chunks));
+    const position = place % book.length;
+    const byChunk = chunks.map((source, order) => setColumns(source, 10, book.chunkStarts[order]));
+    const columns = byChunk.flat();
+    const opened = openAt(columns, book, position, columnsPerPage);
+    const paging = { ...opened, columnsPerPage, hasEarlier: false, hasLater: false };
+    return { book, position, byChunk, columns, paging, pages: paginate(columns, paging) };
+  });
+
+const printed = columns => columns.filter(column => column.text !== '');
+
+describe('pages', () => {
+  test('hold every column once and in order, from wherever a reading begins', () => {
+    fc.assert(
+      fc.property(anyReading, ({ columns, pages }) => {
+        expect(printed(pages.flatMap(page => page.columns))).toEqual(printed(columns));
+      }),
+    );
+  });
+
+  test('are neither blank nor overfull, and a chapter starts one', () => {
+    fc.assert(
+      fc.property(anyReading, ({ pages, paging }) => {
+        const faulty = pages.filter(
+          ({ columns }) =>
+            printed(columns).length === 0 ||
+            columns.length > paging.columnsPerPage ||
+            columns.slice(1).some(column => column.kind !== 'line'),
+        );
+        expect(faulty).toEqual([]);
+      }),
+    );
+  });
+
+  test('open on the column that holds the position', () => {
+    fc.assert(
+      fc.property(anyReading, ({ columns, position, pages, paging }) => {
+        const wanted = columns.find(c => c.start <= position && position < c.start + c.text.length);
+        fc.pre(wanted !== undefined);
+        expect(pages.find(page => page.number === paging.firstShown).columns).toContain(wanted);
+      }),
+    );
+  });
+
+  test('keep their number and their text when more chunks arrive', () => {
+    fc.assert(
+      fc.property(anyReading, fc.nat(150), ({ book, position, byChunk, pages, paging }, reach) => {
+        const orders = chunksNear(book, position, reach);
+        const some = paginate(
+          orders.flatMap(order => byChunk[order]),
+          { ...paging, hasEarlier: orders[0] > 0, hasLater: orders.at(-1) < byChunk.length - 1 },
+        );
+        expect(some).toEqual(some.map(({ number }) => pages.find(page => page.number === number)));
+      }),
+    );
+  });
+});
+
+describe('a book', () => {
+  const book = toBook({
+    chunkLengths: Array(100).fill(5_000),
+    chapters: [{ title: '二', chunk: 3, offset: 7 }],
+  });
+
+  test('places chapters by position', () => {
+    expect(book.chapters).toEqual([{ title: '二', start: 15_007 }]);
+  });
+
+  test.each([
+    [0, [0]],
+    [282_500, [56]],
+    [280_100, [55, 56]],
+    [284_900, [56, 57]],
+    [500_000, [99]],
+  ])('needs at position %i only the chunks %j', (position, chunks) => {
+    expect(chunksNear(book, position)).toEqual(chunks);
+  });
+
+  test('is at 100% only at its end', () => {
+    expect([0, 280_000, 499_999, 500_000].map(at => percentAt(book, at))).toEqual([0, 56, 99, 100]);
+  });
+});
+
+test.each([
+  ['猫だ', 100, 101],
+  ['猫だ', 120, 106],
+  ['鳥だ', 100, undefined],
+  ['', 100, undefined],
+])('the quote %j, last seen at %i, is found at %s', (quote, position, found) => {
+  expect(findQuote({ text: '𠮷猫だ。犬と猫だ', start: 100 }, { quote, position })).toBe(found);
+});

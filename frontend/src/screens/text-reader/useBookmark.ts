@@ -1,0 +1,71 @@
+import { TEXT_DIRECTIONS } from '@meguri/domain/genre';
+import { visibleText } from '@meguri/domain/text/tokens';
+import type { Work } from '@meguri/domain/work';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { z } from 'zod';
+import type { DeviceValue } from '../../shared/hooks/useDeviceValue';
+import { useSaveBookmark } from '../../shared/hooks/useSaveBookmark';
+import { useSession } from '../../shared/hooks/useSession';
+import { chunkQuery } from '../../shared/hooks/useWorkContent';
+import { chunkAt, chunksNear, type Book } from './BookTransform';
+
+const QUOTE_CHARACTERS = 24;
+
+const bookmarkSchema = z.object({
+  workId: z.string(),
+  revision: z.int(),
+  position: z.int(),
+  /** The chunks to ask for without waiting for the outline. */
+  chunks: z.array(z.int()),
+  /** The words at the position, by which it is found again after an edit. */
+  quote: z.string(),
+  /** Null follows the creator's choice. */
+  direction: z.enum(TEXT_DIRECTIONS).nullable(),
+});
+export type Bookmark = z.infer<typeof bookmarkSchema>;
+
+/** Where texts were left on this device, latest first. */
+export const BOOKMARKS: DeviceValue<Bookmark[]> = {
+  name: 'textPlaces',
+  schema: z.array(bookmarkSchema),
+  initial: [],
+};
+
+/** Where and how a reading begins. */
+export interface Opening extends Pick<Bookmark, 'position' | 'direction'> {
+  book: Book;
+}
+
+/** The position and the direction of a reading, saved as they change. */
+export function useBookmark(work: Work, opening: Opening) {
+  const { id: workId, revision } = work;
+  const { book } = opening;
+  const [position, setPosition] = useState(opening.position);
+  const [chosen, setDirection] = useState(opening.direction);
+
+  // A work that was finished starts afresh.
+  const kept = position < book.length ? position : 0;
+  const quote = useQuote(work, book, kept);
+  const bookmark = useMemo(() => {
+    const chunks = chunksNear(book, kept);
+    return { workId, revision, position: kept, chunks, quote, direction: chosen };
+  }, [book, chosen, kept, quote, revision, workId]);
+  useSaveBookmark(BOOKMARKS, bookmark);
+
+  const direction = chosen ?? (work.direction === 'vertical' ? 'vertical' : 'horizontal');
+  return { position, setPosition, direction, setDirection };
+}
+
+const toCharacters = (source: string) => Array.from(visibleText(source));
+
+function useQuote(work: Work, book: Book, position: number): string {
+  const chunk = chunkAt(book, position);
+  const { data: characters = [] } = useQuery({
+    ...chunkQuery(useSession(), work, chunk),
+    select: toCharacters,
+    enabled: false,
+  });
+  const offset = position - (book.chunkStarts[chunk] ?? 0);
+  return characters.slice(offset, offset + QUOTE_CHARACTERS).join('');
+}
