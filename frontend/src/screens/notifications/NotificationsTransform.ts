@@ -29,12 +29,9 @@ export function joinLive(live: Notification[], fetched: Notification[]): Notific
 }
 
 /** Whether so many have arrived since the fetch that some may be in neither list. */
-export function mayHaveGap(live: Notification[], fetched: Notification[]): boolean {
+export function mayHaveGap(live: Notification[], liveAtFetch: Notification[]): boolean {
   const edge = live[LIVE_COUNT - 1];
-  return (
-    edge !== undefined &&
-    !fetched.some(({ id, createdAt }) => id === edge.id && createdAt === edge.createdAt)
-  );
+  return edge !== undefined && edge.createdAt > (liveAtFetch[0]?.createdAt ?? 0);
 }
 
 /** Null for a push that this version of the app does not understand. */

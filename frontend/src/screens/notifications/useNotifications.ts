@@ -19,13 +19,18 @@ export function useNotifications(): Paged<Notification> {
   const list = usePaged(pagedQuery(LIST_KEY, cursor => fetchNotifications(session, cursor)));
   const fetched = list.items;
 
-  useEffect(() => watchNewest(session, { onChange: setLive, onError: logFailure }), [session]);
-
   useEffect(() => {
-    if (live && fetched && mayHaveGap(live, fetched)) {
-      void client.invalidateQueries({ queryKey: LIST_KEY });
+    let liveAtFetch: Notification[] | undefined;
+    function onChange(newest: Notification[]): void {
+      setLive(newest);
+      liveAtFetch ??= newest;
+      if (mayHaveGap(newest, liveAtFetch)) {
+        liveAtFetch = newest;
+        void client.invalidateQueries({ queryKey: LIST_KEY });
+      }
     }
-  }, [client, live, fetched]);
+    return watchNewest(session, { onChange, onError: logFailure });
+  }, [client, session]);
 
   const items = useMemo(() => {
     const all = live ? joinLive(live, fetched ?? []) : fetched;

@@ -7,16 +7,11 @@ import { logFailure } from '../../shared/services/notices';
 import { markRead, watchUnread } from './NotificationsService';
 import { badgeText, isFromAnyOf } from './NotificationsTransform';
 
-const unreadQuery = queryOptions<Notification[]>({
-  queryKey: ['unreadNotifications'],
-  queryFn: skipToken,
-});
+const unreadCountQuery = queryOptions<number>({ queryKey: ['unreadCount'], queryFn: skipToken });
 
 /** It counts no further than the badge shows, and is live while the badge is mounted. */
 export function useUnreadCount(): number {
-  const { blockedIds } = useViewer();
-  const { data: unread = [] } = useQuery(unreadQuery);
-  return unread.filter(notification => !isFromAnyOf(blockedIds, notification)).length;
+  return useQuery(unreadCountQuery).data ?? 0;
 }
 
 export function useUnreadBadge(): string | undefined {
@@ -26,9 +21,9 @@ export function useUnreadBadge(): string | undefined {
 
   useEffect(() => {
     function onChange(unread: Notification[]): void {
-      client.setQueryData(unreadQuery.queryKey, unread);
-      // Nobody can open these, and left unread they would crowd the others out of the count.
       const hidden = unread.filter(notification => isFromAnyOf(blockedIds, notification));
+      client.setQueryData(unreadCountQuery.queryKey, unread.length - hidden.length);
+      // Nobody can open these, and left unread they would crowd the others out of the count.
       if (hidden.length > 0) {
         markRead(session, hidden).catch(logFailure);
       }

@@ -7,7 +7,6 @@ const between = (newest, oldest) =>
 
 test('arrivals join the fetched pages without a repeat or a loss', () => {
   expect(joinLive(between(45, 26), between(40, 1))).toEqual(between(45, 1));
-  expect(mayHaveGap(between(45, 26), between(40, 1))).toBe(false);
 });
 
 test('a thread with a new reply moves to the top', () => {
@@ -25,7 +24,9 @@ test('a deleted notification leaves, although a fetched page still holds it', ()
 });
 
 test('more arrivals than are watched call for a new fetch', () => {
-  expect(mayHaveGap(between(65, 46), between(40, 1))).toBe(true);
+  expect(mayHaveGap(between(61, 42), between(40, 21))).toBe(true);
+  expect(mayHaveGap(between(25, 6), [])).toBe(true);
+  expect(mayHaveGap(between(59, 40), between(40, 21))).toBe(false);
   expect(mayHaveGap(between(5, 1), [])).toBe(false);
 });
 

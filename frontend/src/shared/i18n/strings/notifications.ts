@@ -9,7 +9,7 @@ export const notifications = {
   time: { en: '{{date, datetime(timeStyle: short)}}', ja: '{{date, datetime(timeStyle: short)}}' },
   // Each follows a person's name.
   new_work: { en: ' posted a new work', ja: 'さんが新作を投稿しました' },
-  job_reply: { en: ' replied about a job request', ja: 'さんから依頼の返信が届きました' },
+  job_reply: { en: ' replied about a job request', ja: 'さんが依頼に返信しました' },
   purchase: {
     paid: { en: 'You bought {{points, number}} pt', ja: '{{points, number}} ptを購入しました' },
     failed: {
