@@ -81,6 +81,7 @@ test('profile: shows works by genre, and its counts follow each tap on Follow', 
     await expect(link(page, shown)).toBeVisible();
   }
   expect(await storedIn(paths.follows)).toEqual([]);
+  await expect.poll(() => held).toHaveLength(1);
   await held[0].continue();
   await link(page, '1 follower').click();
   await expect(link(page, 'Viewer')).toBeVisible();

@@ -41,7 +41,7 @@ function BlockedPerson() {
     <Message icon={Ban} text={t('profile.blocked')}>
       <Button
         variant="outlined"
-        label={t('profile.manageBlocks')}
+        label={t('settings.blockedUsers')}
         onPress={() => navigation.navigate('BlockedUsers', undefined, { pop: true })}
       />
     </Message>

@@ -1,7 +1,6 @@
 export const profile = {
   gone: { en: 'This account has been deleted.', ja: 'このユーザーは退会しました。' },
   blocked: { en: 'You have blocked this person.', ja: 'このユーザーをブロックしています。' },
-  manageBlocks: { en: 'Blocked users', ja: 'ブロックしたユーザー' },
   noWorks: {
     other: { en: 'No works yet.', ja: 'まだ作品がありません。' },
     own: { en: 'Works you post appear here.', ja: '投稿した作品がここに表示されます。' },
