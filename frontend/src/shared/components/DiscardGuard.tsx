@@ -14,9 +14,9 @@ export function DiscardGuard({ isUnsaved }: { isUnsaved: boolean }) {
   return (
     leaving && (
       <ConfirmDialog
-        title={t('jobs.form.discardTitle')}
-        message={t('jobs.form.discardMessage')}
-        confirmLabel={t('jobs.form.discard')}
+        title={t('common.discardTitle')}
+        message={t('common.discardMessage')}
+        confirmLabel={t('common.discard')}
         onConfirm={() => {
           setLeaving(null);
           navigation.dispatch(leaving);

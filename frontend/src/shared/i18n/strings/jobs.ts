@@ -94,9 +94,6 @@ export const jobs = {
     },
     chooseDay: { en: 'Choose a day', ja: '日付を選択' },
     post: { en: 'Post request', ja: '依頼を公開する' },
-    discardTitle: { en: 'Discard what you typed?', ja: '入力した内容を破棄しますか？' },
-    discardMessage: { en: 'It has not been saved.', ja: '内容はまだ保存されていません。' },
-    discard: { en: 'Discard', ja: '破棄する' },
   },
 
   thread: {
