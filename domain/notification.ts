@@ -40,9 +40,5 @@ export const notificationSchema = pushPayloadSchema.and(
 export type Notification = z.infer<typeof notificationSchema>;
 
 /** `users/{uid}/devices/{token}`: where to push, and in which language. */
-export const deviceSchema = z.object({
-  userId: z.string(),
-  token: z.string(),
-  locale: localeSchema,
-});
+export const deviceSchema = z.object({ token: z.string(), locale: localeSchema });
 export type Device = z.infer<typeof deviceSchema>;

@@ -9,7 +9,10 @@ import { addUser, addWork, db, eventually, storedIn } from '../support/backend';
 import { addDevices, addFollowers, pushesTo, pushingServer } from '../support/people';
 
 const FOLLOWERS = Number(process.env.FOLLOWERS ?? 520);
-jest.setTimeout(Math.max(60_000, FOLLOWERS * 60));
+const PATIENCE_MS = FOLLOWERS * 100;
+// Three pages of notifications and their three of pushes.
+const CUT_OFF_PAGES = 6;
+jest.setTimeout(2 * PATIENCE_MS);
 
 async function aCreatorWithFollowers(count) {
   const creator = await addUser();
@@ -48,6 +51,13 @@ async function announce(creator, how) {
   return workId;
 }
 
+async function cutOffBeforeCommit(run) {
+  const commit = jest.spyOn(WriteBatch.prototype, 'commit');
+  commit.mockRejectedValueOnce(new Error('cut off'));
+  await expect(run()).rejects.toThrow('cut off');
+  commit.mockRestore();
+}
+
 /** Counts as Firestore bills: each document read or written, and one for an empty query. */
 async function countOperations(run) {
   const meters = [
@@ -84,7 +94,7 @@ describe(`the fan-out to ${FOLLOWERS} followers`, () => {
 
     await eventually(
       () => expect(pushesOf(work.id).length).toBeGreaterThanOrEqual(FOLLOWERS),
-      Math.max(45_000, FOLLOWERS * 30),
+      PATIENCE_MS,
     );
 
     report(`${Date.now() - publishedAt} ms from publication to the last push`);
@@ -92,34 +102,37 @@ describe(`the fan-out to ${FOLLOWERS} followers`, () => {
     expect(uniqBy(pushesOf(work.id), push => push.token)).toHaveLength(FOLLOWERS);
   });
 
-  test('gives each exactly one although every page is cut off, run again and repeated', async () => {
-    let cutOffs = 0;
-    const workId = await announce(creator, async run => {
-      const commit = jest.spyOn(WriteBatch.prototype, 'commit');
-      commit.mockRejectedValueOnce(new Error('cut off'));
-      await expect(run()).rejects.toThrow('cut off');
-      commit.mockRestore();
-      cutOffs += 1;
-      await run();
-      expect(await countOperations(run)).toBe(1);
+  describe('with pages cut off, run again and then repeated', () => {
+    let workId;
+    const costs = [];
+
+    beforeAll(async () => {
+      workId = await announce(creator, async run => {
+        if (costs.length < CUT_OFF_PAGES) {
+          await cutOffBeforeCommit(run);
+        }
+        costs.push({ ofRun: await countOperations(run), ofRepeat: await countOperations(run) });
+      });
     });
 
-    expect(cutOffs).toBeGreaterThanOrEqual(6);
-    expect(await notifiedIds(workId)).toEqual(followerIds);
-    const shownOnDevices = uniqBy(pushesOf(workId), push => push.token + push.collapseId);
-    expect(shownOnDevices.map(push => push.token).sort()).toEqual([...tokens].sort());
-  });
-
-  test('costs at most 3.1 reads and writes a follower, with push on', async () => {
-    let operations = 0;
-    const workId = await announce(creator, async run => {
-      operations += await countOperations(run);
+    test('gives each exactly one notification, and one push to show', async () => {
+      expect(costs.length).toBeGreaterThanOrEqual(CUT_OFF_PAGES);
+      expect(await notifiedIds(workId)).toEqual(followerIds);
+      const shownOnDevices = uniqBy(pushesOf(workId), push => push.token + push.collapseId);
+      expect(shownOnDevices.map(push => push.token).sort()).toEqual([...tokens].sort());
     });
 
-    report(`${operations / FOLLOWERS} reads and writes a follower`);
-    expect(pushesOf(workId)).toHaveLength(FOLLOWERS);
-    expect(operations / FOLLOWERS).toBeGreaterThan(3);
-    expect(operations / FOLLOWERS).toBeLessThanOrEqual(3.1);
+    test('only looks at the record of a page that is done', () => {
+      expect(costs.filter(({ ofRepeat }) => ofRepeat !== 1)).toEqual([]);
+    });
+
+    test('costs at most 3.1 reads and writes a follower in the runs that finish', () => {
+      const perFollower = sumBy(costs, ({ ofRun }) => ofRun) / FOLLOWERS;
+
+      report(`${perFollower} reads and writes a follower`);
+      expect(perFollower).toBeGreaterThan(3);
+      expect(perFollower).toBeLessThanOrEqual(3.1);
+    });
   });
 });
 

@@ -26,12 +26,8 @@ export function addFollowers(followee, followers) {
 
 /** Registers a device for each user, and gives the tokens. */
 export async function addDevices(users, locale = 'en') {
-  const devices = users.map(({ uid }) => ({
-    userId: uid,
-    token: pushService.issueToken(),
-    locale,
-  }));
-  await setAll(devices.map(device => [paths.device(device.userId, device.token), device]));
+  const devices = users.map(({ uid }) => ({ uid, token: pushService.issueToken() }));
+  await setAll(devices.map(({ uid, token }) => [paths.device(uid, token), { token, locale }]));
   return devices.map(({ token }) => token);
 }
 

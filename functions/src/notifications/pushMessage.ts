@@ -8,7 +8,7 @@ import { addressTo, type Announcement } from './announcement';
 export function pushMessage(
   announcement: Announcement,
   sender: string,
-  { userId, token, locale }: Device,
+  { userId, token, locale }: Device & { userId: string },
 ): PushMessage {
   const payload = addressTo(userId, announcement);
   return {

@@ -8,7 +8,6 @@ import { announcementSchema } from './announcement';
 import { pushMessage } from './pushMessage';
 
 const APP_NAME = 'Meguri';
-const MAX_IN_FILTER_VALUES = 30;
 const MAX_MESSAGES_AT_ONCE = 500;
 
 /** A run that is cut off sends again; the collapse id lets the device show the push once. */
@@ -35,14 +34,13 @@ export const sendPushes = defineChore({
 });
 
 async function readDevices({ db }: Server, userIds: string[]) {
-  const found = await Promise.all(
-    chunk(userIds, MAX_IN_FILTER_VALUES).map(some =>
-      db.collectionGroup('devices').where('userId', 'in', some).get(),
-    ),
+  const devicesOfEach = await Promise.all(
+    userIds.map(async userId => {
+      const { docs } = await db.collection(paths.devices(userId)).get();
+      return docs.map(doc => ({ ...deviceSchema.parse(doc.data()), userId, ref: doc.ref }));
+    }),
   );
-  return found
-    .flatMap(({ docs }) => docs)
-    .map(device => ({ ...deviceSchema.parse(device.data()), ref: device.ref }));
+  return devicesOfEach.flat();
 }
 
 /** Null if whoever acted has deleted their account since. */

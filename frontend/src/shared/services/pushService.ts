@@ -45,10 +45,14 @@ export async function registerDevice(session: Session, push: Push, locale: Local
     await deleteTokenOfOthers(push, uid);
     const token = await withinDeadline(push.getToken());
     await writeStored(REGISTRATION_KEY, { uid, token });
-    return { userId: uid, token, locale };
+    return { token, locale };
   });
   await commit(session, transaction =>
-    transaction.set(deviceRef(session, device.token), { ...device, updatedAt: serverTimestamp() }),
+    transaction.set(deviceRef(session, device.token), {
+      ...device,
+      userId: uid,
+      updatedAt: serverTimestamp(),
+    }),
   );
 }
 
