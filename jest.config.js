@@ -35,7 +35,6 @@ module.exports = {
       ...common,
       displayName: 'app',
       preset: '@react-native/jest-preset',
-      resolver: 'react-native-worklets/jest/resolver',
       setupFiles: [...setupFiles, 'react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/support/nativeModules.ts'],
       testMatch: ['<rootDir>/{frontend,dev}/**/__tests__/*.test.{ts,tsx}'],
