@@ -80,8 +80,12 @@ test('ruby: stands over its base on even lines, from the detail into the reader'
   expect(dots.x + dots.width / 2).toBeCloseTo(dotted.x, 0);
   await expectAccessible(page);
 
+  await tap(page, { x: base.x, y: base.y });
+  await expect(button(page, 'Appearance')).toBeHidden();
   await page.mouse.dblclick(base.x, base.y);
   expect(await page.evaluate(() => window.getSelection().toString())).toBe('');
+  await page.keyboard.press('PrintScreen');
+  await expect(text(page, 'Screenshots of works are not allowed')).toBeVisible();
 });
 
 test('vertical: forms and ruby are set, and pages turn from right to left to the end', async ({
@@ -162,7 +166,7 @@ for (const direction of ['horizontal', 'vertical']) {
     const to = direction === 'vertical' ? pointAt(page, 0.1) : pointAt(page, 0.5, 0.85);
     await drag(page, pointAt(page), to);
     await expect.poll(() => paragraphInPlace(page)).toBeLessThan(5_600);
-    await tap(page);
+    await button(page, 'Show controls').click();
     const left = await paragraphInPlace(page);
     expect(left).toBeGreaterThan(5_590);
 
