@@ -5,7 +5,5 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     // Puts the values of .env in place of `process.env.NAME`.
     ['module:react-native-dotenv', { quiet: true }],
-    // Must come last.
-    'react-native-worklets/plugin',
   ],
 };
