@@ -10,16 +10,15 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { useType } from '../../../shared/components/prose/type';
 import { ProgressLine } from '../../../shared/components/reader/ProgressLine';
 import { ReaderChrome } from '../../../shared/components/reader/ReaderChrome';
-import { ReaderSlider } from '../../../shared/components/reader/ReaderSlider';
 import { useFrame } from '../../../shared/hooks/useFrame';
 import { layout } from '../../../shared/theme/layout';
 import { papers } from '../../../shared/theme/papers';
 import { LEADINGS, type Appearance } from '../appearance';
-import { percentAt } from '../BookTransform';
 import { useBookmark, type Opening } from '../useBookmark';
 import { AppearancePanel } from './AppearancePanel';
 import { Contents } from './Contents';
 import { HorizontalText } from './HorizontalText';
+import { PositionSlider } from './PositionSlider';
 import { VerticalText } from './VerticalText';
 
 interface Props {
@@ -55,11 +54,14 @@ export function TextReader({ work, opening, appearance }: Props) {
     },
     [setPosition],
   );
-  const jump = (to: number) => {
-    setPosition(to);
-    setJumps(count => count + 1);
-    setPanel('slider');
-  };
+  const jump = useCallback(
+    (to: number) => {
+      setPosition(to);
+      setJumps(count => count + 1);
+      setPanel('slider');
+    },
+    [setPosition],
+  );
   const opens = (name: Exclude<Panel, 'slider'>) => ({
     label: t(`textReader.${name}`),
     color: panel === name ? ('accent' as const) : undefined,
@@ -94,14 +96,7 @@ export function TextReader({ work, opening, appearance }: Props) {
         }
       >
         {panel === 'slider' && (
-          <ReaderSlider
-            label={t('textReader.position')}
-            value={percentAt(book, position)}
-            max={100}
-            describe={value => t('textReader.percent', { value })}
-            isMirrored={isVertical}
-            onChange={percent => jump(Math.round((book.length * percent) / 100))}
-          />
+          <PositionSlider book={book} position={position} isMirrored={isVertical} onChoose={jump} />
         )}
         {panel === 'contents' && <Contents book={book} position={position} onChoose={jump} />}
         {panel === 'appearance' && (
