@@ -42,9 +42,9 @@ async function openReader(page, fields) {
   return { creator, work };
 }
 
-/** The number of the first paragraph that starts below the top bar. */
+/** The number of the first paragraph that starts at the reading edge, just under the top bar. */
 async function paragraphInPlace(page) {
-  const lines = (await shownLines(page)).filter(line => line.top > 60);
+  const lines = (await shownLines(page)).filter(line => line.bottom > 74);
   return Number(lines.map(line => /\d{4}/.exec(line.text)).find(Boolean));
 }
 
@@ -172,7 +172,7 @@ for (const direction of ['horizontal', 'vertical']) {
 
     await leaveAndRestart(page, work);
 
-    await expect.poll(async () => (await shownNumbers(page)).slice(0, 2)).toContain(left);
+    await expect.poll(() => paragraphInPlace(page)).toBe(left);
     expect(reads.size).toBe(4);
     expect((await mountedLines(page)).length).toBeLessThan(80);
   });

@@ -20,6 +20,7 @@ export function mountedLines(page) {
           return {
             text: bare.textContent.replaceAll('\n', '').replaceAll('⋯', '…'),
             top,
+            bottom,
             left,
             listTop: Math.round(top + scrolled),
             isShown:
