@@ -16,6 +16,7 @@ import {
   text,
 } from '../support/browser';
 import {
+  addBlock,
   addFollowers,
   newWorkBy,
   onThePhone,
@@ -75,7 +76,7 @@ test('notifications: go in pages, are marked as read, and leave out blocked peop
   const [user, creator, blocked] = await Promise.all(
     ['User', 'Creator', 'Blocked'].map(displayName => addUser({ displayName })),
   );
-  await db.doc(paths.block(user.uid, blocked.uid)).set({ blockedId: blocked.uid });
+  await addBlock(user, blocked);
   await tell(user, newWorkBy(creator, 'oldest'));
   await tell(user, ...range(12).map(index => newWorkBy(blocked, `unwanted-${index}`)));
   await signIn(page, user, '/notifications');

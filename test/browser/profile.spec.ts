@@ -26,7 +26,7 @@ import {
 } from '../support/browser';
 import { cardTitles } from '../support/cards';
 import { anImage } from '../support/images';
-import { addFollowers } from '../support/people';
+import { addBlock, addFollowers } from '../support/people';
 
 async function choosePicture(page, buffer) {
   const chooser = page.waitForEvent('filechooser');
@@ -102,7 +102,7 @@ test('profile: lists go in pages, and blocked and deleted people say so', async 
   );
   const star = fans.shift();
   await addFollowers(star, [blocked, ...fans]);
-  await db.doc(paths.block(viewer.uid, blocked.uid)).set({ blockedId: blocked.uid });
+  await addBlock(viewer, blocked);
   await signIn(page, viewer, `/users/${star.uid}/followers`);
 
   await expect(link(page, 'Fan 1')).toBeVisible();

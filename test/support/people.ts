@@ -24,6 +24,11 @@ export function addFollowers(followee, followers) {
   );
 }
 
+export function addBlock(user, blocked) {
+  const block = { blockedId: blocked.uid, createdAt: Timestamp.now() };
+  return db.doc(paths.block(user.uid, blocked.uid)).set(block);
+}
+
 /** Registers a device for each user, and gives the tokens. */
 export async function addDevices(users, locale = 'en') {
   const devices = users.map(({ uid }) => ({ uid, token: pushService.issueToken() }));
