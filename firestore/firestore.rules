@@ -123,8 +123,7 @@ service cloud.firestore {
       match /devices/{deviceId} {
         allow read, delete: if isSelf(uid);
         allow create, update: if isLivingSelf(uid)
-          && hasExactly(incoming(), ['userId', 'token', 'locale', 'updatedAt'])
-          && incoming().userId == uid
+          && hasExactly(incoming(), ['token', 'locale', 'updatedAt'])
           && isFilledText(incoming().token, 2000)
           && incoming().locale in ['ja', 'en']
           && incoming().updatedAt == request.time;

@@ -80,9 +80,8 @@ export const ACCESS = [
   },
   {
     path: 'users/owner/devices/phone',
-    data: { userId: 'owner', token: 'token', locale: 'ja', updatedAt: now },
-    where: 'userId',
-    ...OWNER_ONLY, query: OWNER, delete: OWNER,
+    data: { token: 'token', locale: 'ja', updatedAt: now },
+    ...OWNER_ONLY, delete: OWNER,
   },
   {
     path: 'users/owner/settings/filters',

@@ -48,11 +48,7 @@ export async function registerDevice(session: Session, push: Push, locale: Local
     return { token, locale };
   });
   await commit(session, transaction =>
-    transaction.set(deviceRef(session, device.token), {
-      ...device,
-      userId: uid,
-      updatedAt: serverTimestamp(),
-    }),
+    transaction.set(deviceRef(session, device.token), { ...device, updatedAt: serverTimestamp() }),
   );
 }
 
