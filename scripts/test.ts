@@ -18,6 +18,8 @@ runScript(async () => {
   process.exitCode = 1;
   requireChromium();
   const stack = await startTestStack('production');
+  // Building the app has set this to production.
+  process.env.NODE_ENV = 'test';
   try {
     // One at a time: the tests share the emulators, and some need the database empty.
     const results = [

@@ -7,6 +7,9 @@ import { LOOPBACK, type StackPorts } from '../addresses';
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const moduleTypes = { '.js': 'jsx' } as const;
 
+/** tsx would rewrite a plain import, and Vite copies its own source text into what it builds. */
+export const loadVite = () => import('vite');
+
 interface Options {
   ports: StackPorts;
   mode: 'development' | 'production';

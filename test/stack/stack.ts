@@ -1,8 +1,7 @@
 import { once } from 'es-toolkit';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { build, createServer, mergeConfig, preview } from 'vite';
-import { viteConfig } from '../../dev/browser/viteConfig';
+import { loadVite, viteConfig } from '../../dev/browser/viteConfig';
 import { createUidOf } from '../../dev/server/standInContext';
 import { standInPlugin } from '../../dev/server/standInPlugin';
 import { bundleFunctions } from '../../scripts/support/bundleFunctions';
@@ -46,6 +45,7 @@ export async function startStack(options: StackOptions) {
 }
 
 async function prepareApp({ ports, dataDir, mode }: StackOptions): Promise<() => Promise<unknown>> {
+  const { build, createServer, mergeConfig, preview } = await loadVite();
   const uidOf = createUidOf(connectAdmin(ports).auth);
   const config = mergeConfig(viteConfig({ ports, mode, outDir: join(dataDir, 'web') }), {
     plugins: [standInPlugin({ dataDir, ports, uidOf })],
