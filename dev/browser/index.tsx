@@ -31,7 +31,7 @@ const ports: Ports = {
   operator: { ...sampleOperator, linkPrefix: `${location.origin}/` },
   mediaStore: createFolderMediaStore(devServer, async file => (await fetch(file.uri)).blob()),
   billing: createStandInBilling(devServer, choose),
-  push: createStandInPush(devServer, choose),
+  push: createStandInPush(devServer),
   filePicker,
   imageEditor: canvasImageEditor,
   localFiles,

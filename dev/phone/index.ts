@@ -27,7 +27,7 @@ const ports: Ports = {
   operator: sampleOperator,
   mediaStore: createDocumentMediaStore(devServer, `${DocumentDirectoryPath}/media`),
   billing: createStandInBilling(devServer, chooseInAlert),
-  push: createStandInPush(devServer, chooseInAlert),
+  push: createStandInPush(devServer),
 };
 
 registerRoot(App, { ports });
