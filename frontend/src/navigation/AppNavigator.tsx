@@ -2,7 +2,6 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense, useEffect, useMemo, type ReactElement } from 'react';
 import { TagFeedScreen } from '../screens/feed/TagFeedScreen';
-import { WorkScreen } from '../screens/work/WorkScreen';
 import { CrashGuard } from '../shared/components/CrashGuard';
 import { useSession } from '../shared/hooks/useSession';
 import { colors } from '../shared/theme';
@@ -44,7 +43,7 @@ const SCREENS = (
     <Stack.Screen name="TagFeed" component={TagFeedScreen} />
     <Stack.Screen name="Search" component={later(all => all.SearchScreen)} />
     <Stack.Screen name="RecentWorks" component={later(all => all.RecentWorksScreen)} />
-    <Stack.Screen name="Work" component={WorkScreen} />
+    <Stack.Screen name="Work" component={later(all => all.WorkScreen)} />
     <Stack.Screen name="Series" component={later(all => all.SeriesScreen)} />
     <Stack.Screen name="ImageReader" component={later(all => all.ImageReaderScreen)} />
     <Stack.Screen name="TextReader" component={later(all => all.TextReaderScreen)} />

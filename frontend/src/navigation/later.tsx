@@ -2,7 +2,7 @@ import { once } from 'es-toolkit';
 import { use, type ComponentType } from 'react';
 import type * as LaterScreens from './laterScreens';
 
-const PRELOAD_AFTER_MS = 2_000;
+const PRELOAD_AFTER_MS = 1_000;
 
 let loaded: typeof LaterScreens | undefined;
 const load = once(async () => (loaded = await import('./laterScreens')));

@@ -23,3 +23,4 @@ export { SettingsScreen } from '../screens/settings/SettingsScreen';
 export { TextReaderScreen } from '../screens/text-reader/TextReaderScreen';
 export { ThreadScreen } from '../screens/thread/ThreadScreen';
 export { UnlockedWorksScreen } from '../screens/unlocked-works/UnlockedWorksScreen';
+export { WorkScreen } from '../screens/work/WorkScreen';

@@ -7,8 +7,11 @@ import { useSession } from './useSession';
 export function useOpenWork(work: Work) {
   const session = useSession();
   const navigation = useAppNavigation();
+  const prefetch = () => prefetchImages(session, work.cover ? [work.cover.preview.blobPath] : []);
   return {
-    onPressIn: () => prefetchImages(session, work.cover ? [work.cover.preview.blobPath] : []),
+    // Where there are pointer events, this one comes 50 ms before the press.
+    onPointerDown: prefetch,
+    onPressIn: prefetch,
     onPress: () => navigation.push('Work', { workId: work.id }),
   };
 }

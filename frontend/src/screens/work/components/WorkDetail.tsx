@@ -2,7 +2,7 @@ import { isTextGenre } from '@meguri/domain/genre';
 import type { Work } from '@meguri/domain/work';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Maximize from 'lucide-react-native/icons/maximize';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
@@ -27,6 +27,8 @@ export function WorkDetail({ work }: { work: Work }) {
   const navigation = useAppNavigation();
   const access = useAccess(work);
   const [page, setPage] = useState(0);
+  // The rows at the foot ask the server for more, which must not hold up the work's first paint.
+  const isPainted = useDeferredValue(true, false);
   useRecordView(work.id);
 
   const isOpen = access === 'open';
@@ -57,10 +59,14 @@ export function WorkDetail({ work }: { work: Work }) {
             />
           )}
           {work.caption ? <Text>{work.caption}</Text> : null}
-          <UserRow uid={work.creatorId}>
-            <FollowButton uid={work.creatorId} />
-          </UserRow>
-          <LinkedWorks work={work} />
+          {isPainted && (
+            <>
+              <UserRow uid={work.creatorId}>
+                <FollowButton uid={work.creatorId} />
+              </UserRow>
+              <LinkedWorks work={work} />
+            </>
+          )}
         </View>
       </ScrollView>
     </Screen>
