@@ -9,6 +9,8 @@ import { pushMessage } from './pushMessage';
 
 const APP_NAME = 'Meguri';
 const MAX_MESSAGES_AT_ONCE = 500;
+// Rules cannot count documents, so one follower could otherwise stall everyone's pushes.
+const MAX_DEVICES_EACH = 20;
 
 /** A run that is cut off sends again; the collapse id lets the device show the push once. */
 export const sendPushes = defineChore({
@@ -36,7 +38,7 @@ export const sendPushes = defineChore({
 async function readDevices({ db }: Server, userIds: string[]) {
   const devicesOfEach = await Promise.all(
     userIds.map(async userId => {
-      const { docs } = await db.collection(paths.devices(userId)).get();
+      const { docs } = await db.collection(paths.devices(userId)).limit(MAX_DEVICES_EACH).get();
       return docs.map(doc => ({ ...deviceSchema.parse(doc.data()), userId, ref: doc.ref }));
     }),
   );
