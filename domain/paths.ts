@@ -20,6 +20,9 @@ export const paths = {
   accounts: 'accounts',
   account: (uid: string) => `accounts/${uid}`,
   quota: (uid: string, action: string) => `accounts/${uid}/quotas/${action}`,
+  fileClaims: (uid: string) => `accounts/${uid}/fileClaims`,
+  fileClaim: (uid: string, kind: 'work' | 'report', id: string) =>
+    `accounts/${uid}/fileClaims/${kind}_${id}`,
   deletedAccounts: 'deletedAccounts',
   deletedAccount: (uid: string) => `deletedAccounts/${uid}`,
 
@@ -60,7 +63,6 @@ export const paths = {
   copiedParts: (caseId: string) => `cases/${caseId}/copiedParts`,
   copiedPart: (caseId: string, revision: number, order: number) =>
     `cases/${caseId}/copiedParts/${partId(revision, order)}`,
-  heldFiles: (caseId: string) => `cases/${caseId}/heldFiles`,
   moderationLog: 'moderationLog',
 
   chores: 'chores',

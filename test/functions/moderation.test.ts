@@ -13,7 +13,9 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore/lite';
+import { seedThumbnail } from '../../dev/seeding/seedImages';
 import { deleteWork } from '../../functions/src/works/deleteWork';
+import { TEST_DATA_DIR } from '../stack/testStackFiles';
 import {
   addUser,
   addWork,
@@ -112,11 +114,28 @@ describe('reporting', () => {
     const currentFiles = filesOf(creator).filter(file => !reportedFiles.includes(file));
 
     await decide(caseId, 'dismiss');
-    await choresDone(work.id);
+    await choresDone(work.id, creator.uid);
     expect(currentFiles).toHaveLength(2);
     expect(filesOf(creator)).toEqual(currentFiles);
     expect(await storedIn(paths.copiedParts(caseId))).toEqual([]);
     expect(await reportsAbout(creator)).toMatchObject([{ status: 'dismissed' }]);
+  });
+
+  test('a reported avatar outlives its removal, until the case closes', async () => {
+    const target = { ...server, dataDir: TEST_DATA_DIR };
+    const { blobPath } = await seedThumbnail(target, creator.uid, await anImage());
+    const profile = server.db.doc(paths.user(creator.uid));
+    await profile.update({ avatarUrl: blobPath });
+    const caseId = await addReport(reporter, 'user', creator);
+
+    await profile.update({ avatarUrl: null });
+    await callAs(creator, 'discardDraft', { workId: 'none', blobPaths: [blobPath] });
+    await choresDone(creator.uid);
+    expect(filesOf(creator)).toEqual([blobPath]);
+
+    await decide(caseId, 'dismiss');
+    await choresDone(creator.uid);
+    expect(filesOf(creator)).toEqual([]);
   });
 });
 

@@ -1,5 +1,9 @@
 import { paths } from '@meguri/domain/paths';
+import { Timestamp } from 'firebase-admin/firestore';
+import { seedPage } from '../../dev/seeding/seedImages';
 import { countLike } from '../../functions/src/likes/countLike';
+import { deleteWork } from '../../functions/src/works/deleteWork';
+import { TEST_DATA_DIR } from '../stack/testStackFiles';
 import {
   addUser,
   addWork,
@@ -12,7 +16,9 @@ import {
   stored,
   storedIn,
 } from '../support/backend';
-import { callAs } from '../support/callAs';
+import { callAs, fireSchedule } from '../support/callAs';
+import { anImage } from '../support/images';
+import { addReport, choresDone, reviseWork } from '../support/reports';
 import { workFields } from '../support/workFields';
 
 let creator;
@@ -32,6 +38,18 @@ async function prepareEdit({ id: workId }, chunks, fields = {}) {
   );
   const partCount = Object.keys(chunks).length;
   return { workId, revision, fields: workFields(fields), partCount, thumbnail: null };
+}
+
+/** A post that got as far as writing its one page. */
+async function addDraft({ uid }, { daysOld = 0 } = {}) {
+  const { id } = db.collection(paths.works).doc();
+  const createdAt = Timestamp.fromMillis(Date.now() - daysOld * 24 * 60 * 60_000);
+  const files = await seedPage({ ...server, dataDir: TEST_DATA_DIR }, uid, await anImage());
+  await setAll([
+    [paths.work(id), { id, creatorId: uid, status: 'draft', revision: 0, createdAt }],
+    [paths.page(id, 1, 0), { ...files, revision: 1, order: 0, alt: '' }],
+  ]);
+  return { workId: id, blobPaths: [files.blobPath] };
 }
 
 describe('publishWork', () => {
@@ -94,13 +112,90 @@ describe('discardDraft', () => {
       callAs(other, 'discardDraft', { ...draft, workId: othersWork.id }),
     ).rejects.toThrow('notAllowed');
 
-    expect(await storedIn(paths.chores, 'params.targetId', work.id)).toEqual([]);
+    await choresDone(owner.uid);
     expect(filesOf(owner)).toEqual(draft.blobPaths);
     expect(await storedIn(paths.pages(work.id))).toHaveLength(1);
   });
 });
 
+describe.each([
+  [
+    'discarding another draft',
+    async (owner, blobPaths) => {
+      const draft = await addDraft(owner);
+      await callAs(owner, 'discardDraft', {
+        ...draft,
+        blobPaths: [...draft.blobPaths, ...blobPaths],
+      });
+    },
+  ],
+  [
+    'deleting another work that names them',
+    async (owner, moreSlices) => {
+      const { id } = await addWork(owner, { genre: 'photo' });
+      await db.doc(paths.page(id, 1, 0)).update({ moreSlices });
+      await deleteWork(server, owner.uid, id);
+    },
+  ],
+])('%s', (_, letGoOf) => {
+  test('spares the files of an open report, and those that a buyer keeps', async () => {
+    const owner = await addUser();
+    const [reported, sold] = await Promise.all(
+      [1, 2].map(() => addWork(owner, { genre: 'photo' })),
+    );
+    await addReport(other, 'work', reported);
+    await reviseWork(owner, reported, { image: await anImage() });
+    await setAll([[paths.unlock(other.uid, sold.id), { userId: other.uid, workId: sold.id }]]);
+    await deleteWork(server, owner.uid, sold.id);
+    const needed = filesOf(owner);
+
+    await letGoOf(owner, needed);
+    await choresDone(owner.uid);
+
+    expect(needed).toHaveLength(6);
+    expect(filesOf(owner)).toEqual(needed);
+  });
+});
+
+describe('sweepDrafts', () => {
+  test('deletes old drafts alone, and leaves their files for the device to use or discard', async () => {
+    const owner = await addUser();
+    const [old, recent] = await Promise.all([31, 29].map(daysOld => addDraft(owner, { daysOld })));
+    const published = await addWork(owner);
+    await db.doc(paths.work(published.id)).update({ createdAt: Timestamp.fromMillis(0) });
+
+    await fireSchedule('sweepDrafts');
+    await choresDone(owner.uid);
+
+    const left = await storedIn(paths.works, 'creatorId', owner.uid);
+    expect(left.map(work => work.id).sort()).toEqual([recent.workId, published.id].sort());
+    expect(await storedIn(paths.pages(old.workId))).toEqual([]);
+    expect(filesOf(owner)).toHaveLength(2);
+
+    await callAs(owner, 'discardDraft', old);
+    await eventually(() => expect(filesOf(owner)).toEqual(recent.blobPaths));
+  });
+});
+
 describe('deleteWork', () => {
+  test('leaves nothing of a draft that could harm a work published under its id', async () => {
+    const owner = await addUser();
+    const { workId } = await addDraft(owner);
+    const draft = await stored(paths.work(workId));
+    const chunk = { revision: 1, order: 0, text: 'Begun again' };
+
+    await deleteWork(server, owner.uid, workId);
+    await setAll([
+      [paths.work(workId), draft],
+      [paths.chunk(workId, 1, 0), chunk],
+    ]);
+    await choresDone(workId);
+
+    expect(await storedIn(paths.chunks(workId))).toEqual([chunk]);
+    expect(await storedIn(paths.pages(workId))).toEqual([]);
+    expect(filesOf(owner)).toEqual([]);
+  });
+
   test('takes the work out of likes and links, and removes its files', async () => {
     const owner = await addUser();
     const [work, linking] = [await addWork(owner, { genre: 'photo' }), await addWork(other)];

@@ -4,6 +4,7 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { defineChore, type StepContext } from '../chores/defineChore';
 import { deleteMatches, readPage } from '../chores/readPage';
+import { likesAndLinksTo } from '../works/audience';
 
 /** Does one page, which then no longer matches its query. Null says that it was the last. */
 type Stage = (context: StepContext, uid: string) => Promise<string | null>;
@@ -107,8 +108,7 @@ export const eraseWork = defineChore({
     const { db } = context.server;
     return deleteMatches(context, [
       ...(await db.doc(paths.work(workId)).listCollections()),
-      db.collection(paths.likes).where('workId', '==', workId),
-      db.collectionGroup('links').where('toWorkId', '==', workId),
+      ...likesAndLinksTo(context.server, workId),
     ]);
   },
 });

@@ -4,27 +4,26 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { defineChore } from '../chores/defineChore';
 import { deleteMatches, readPage } from '../chores/readPage';
+import { claimSchema } from '../files/claims';
+import { releaseFiles } from '../files/releaseFiles';
 import type { Server } from '../server';
 import { parseDocument } from '../shared/documents';
-import { releaseFiles } from '../works/releaseFiles';
 
-// One hold can name thousands of files.
-const HOLDS_PER_PAGE = 10;
-
-const holdSchema = z.object({ blobPaths: z.array(z.string()) });
+// One claim can name thousands of files.
+const CLAIMS_PER_PAGE = 10;
 
 /** A case never opens again, so its evidence can go without racing a new report. */
 export function closeCase(
   server: Server,
   transaction: Transaction,
-  { id: caseId, target, status }: Case,
+  { id: caseId, ownerId, status }: Case,
   outcome: 'actioned' | 'dismissed',
 ): void {
   if (status !== outcome) {
     const since = FieldValue.serverTimestamp();
     transaction.update(server.db.doc(paths.case(caseId)), { status: outcome, since });
     closeReports.schedule(server, transaction, { caseId });
-    dropEvidence.schedule(server, transaction, { caseId, targetId: target.id });
+    dropEvidence.schedule(server, transaction, { caseId, ownerId });
   }
 }
 
@@ -47,15 +46,19 @@ export const closeReports = defineChore({
 /** Deletes a closed case's pages and text, and lets go of the files that it held. */
 export const dropEvidence = defineChore({
   kind: 'dropEvidence',
-  params: z.object({ caseId: z.string(), targetId: z.string() }),
-  async step(context, { caseId, targetId }) {
+  params: z.object({ caseId: z.string(), ownerId: z.string() }),
+  async step(context, { caseId, ownerId }) {
     const { server, batch } = context;
     const { db } = server;
-    const holds = await readPage(db.collection(paths.heldFiles(caseId)), null, HOLDS_PER_PAGE);
-    for (const hold of holds.docs) {
-      releaseFiles.schedule(server, batch, { ...holdSchema.parse(hold.data()), targetId });
-      batch.delete(hold.ref);
+    const ofCase = db.collection(paths.fileClaims(ownerId)).where('holderId', '==', caseId);
+    const claims = await readPage(ofCase, null, CLAIMS_PER_PAGE);
+    for (const claim of claims.docs) {
+      const { blobPaths } = claimSchema.parse(claim.data());
+      releaseFiles.schedule(server, batch, { uid: ownerId, workId: null, blobPaths });
+      batch.delete(claim.ref);
     }
-    return (await deleteMatches(context, [db.collection(paths.copiedParts(caseId))])) ?? holds.next;
+    return (
+      (await deleteMatches(context, [db.collection(paths.copiedParts(caseId))])) ?? claims.next
+    );
   },
 });

@@ -6,6 +6,7 @@ import type {
   QueryDocumentSnapshot,
   Transaction,
 } from 'firebase-admin/firestore';
+import { filesOfPage } from '../files/releaseFiles';
 import type { Server } from '../server';
 import { refuse } from '../shared/callable';
 import { textField } from '../shared/documents';
@@ -70,21 +71,10 @@ export async function readPartsToCopy(
   return (await transaction.get(db.collection(parts).where('revision', '==', copy.revision))).docs;
 }
 
-/** Hands files to the target's open case, which releases them when it closes. False without one. */
-export function holdAsEvidence(
-  { db }: Server,
-  targetId: string,
-  blobPaths: string[],
-): Promise<boolean> {
-  const openCases = db
-    .collection(paths.cases)
-    .where('target.id', '==', targetId)
-    .where('status', '==', 'open');
-  return db.runTransaction(async transaction => {
-    const [openCase] = (await transaction.get(openCases.limit(1))).docs;
-    if (openCase) {
-      transaction.create(db.collection(paths.heldFiles(openCase.id)).doc(), { blobPaths });
-    }
-    return openCase !== undefined;
-  });
+/** The pictures that a moderator needs in order to see a copy and its newly copied parts. */
+export function filesOfEvidence(copy: Copy, parts: QueryDocumentSnapshot[]): string[] {
+  if (copy.kind === 'work' && copy.cover && parts.length > 0) {
+    return [copy.cover.thumbnailPath, ...parts.flatMap(filesOfPage)];
+  }
+  return copy.kind === 'user' && copy.avatarUrl ? [copy.avatarUrl] : [];
 }

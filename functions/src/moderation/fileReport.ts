@@ -4,9 +4,10 @@ import { reportSchema, type Report, type ReportRequest, type Target } from '@meg
 import { isEqual } from 'es-toolkit';
 import { FieldValue, Filter, type Transaction } from 'firebase-admin/firestore';
 import { spendQuota } from '../accounts/quota';
+import { claimFiles } from '../files/claims';
 import type { Server } from '../server';
 import { refuse } from '../shared/callable';
-import { readEvidence, readPartsToCopy } from './evidence';
+import { filesOfEvidence, readEvidence, readPartsToCopy } from './evidence';
 
 type Parties = Pick<Report, 'reporterId' | 'userId' | 'workId' | 'jobRequestId'>;
 
@@ -61,6 +62,10 @@ export async function fileReport(
     for (const part of parts) {
       transaction.set(db.collection(paths.copiedParts(caseId)).doc(part.id), part.data());
     }
+    claimFiles(server, transaction, paths.fileClaim(ownerId, 'report', report.id), {
+      holderId: caseId,
+      blobPaths: filesOfEvidence(copy, parts),
+    });
   });
   return null;
 }

@@ -4,6 +4,7 @@ import type { Target } from '@meguri/domain/report';
 import { FieldValue, type DocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
 import type { Server } from '../server';
 import { textField } from '../shared/documents';
+import { hasBuyers } from '../works/audience';
 
 /** Who can see a work or a job request, and the way to change it in the same transaction. */
 interface Hideable {
@@ -34,12 +35,11 @@ export function visibilityOfWork(work: DocumentSnapshot): Visibility {
 }
 
 /** A deleted work lives on for its buyers, so it can still be hidden from them. */
-async function readWork({ db }: Server, transaction: Transaction, id: string): Promise<Hideable> {
-  const work = await transaction.get(db.doc(paths.work(id)));
+async function readWork(server: Server, transaction: Transaction, id: string): Promise<Hideable> {
+  const work = await transaction.get(server.db.doc(paths.work(id)));
   const isDeleted = work.get('status') === 'deleted';
-  const aBuyer = db.collection(paths.unlocks).where('workId', '==', id).limit(1);
   return {
-    visibility: isDeleted && (await aBuyer.get()).empty ? 'gone' : visibilityOfWork(work),
+    visibility: isDeleted && !(await hasBuyers(server, id)) ? 'gone' : visibilityOfWork(work),
     setHidden: isHidden => {
       const status = isHidden ? 'hidden' : 'published';
       transaction.update(work.ref, isDeleted ? { wasHidden: isHidden } : { status });

@@ -1,7 +1,7 @@
 import { paths } from '@meguri/domain/paths';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
+import { releaseFiles } from '../files/releaseFiles';
 import type { Server } from '../server';
-import { releaseFiles } from '../works/releaseFiles';
 
 export function profileFunctions(server: Server) {
   return {
@@ -11,7 +11,11 @@ export function profileFunctions(server: Server) {
         const former: unknown = data?.before.get('avatarUrl');
         if (typeof former === 'string' && former !== data?.after.get('avatarUrl')) {
           const batch = server.db.batch();
-          releaseFiles.schedule(server, batch, { targetId: params.uid, blobPaths: [former] });
+          releaseFiles.schedule(server, batch, {
+            uid: params.uid,
+            workId: null,
+            blobPaths: [former],
+          });
           await batch.commit();
         }
       },

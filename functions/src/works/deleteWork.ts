@@ -3,15 +3,13 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { defineChore } from '../chores/defineChore';
 import { deleteMatches } from '../chores/readPage';
+import { releaseFiles } from '../files/releaseFiles';
 import { leaveSeries } from '../links/series';
 import type { Server } from '../server';
+import { hasBuyers, likesAndLinksTo } from './audience';
+import { dropUnpublished } from './discardDraft';
 import { readOwnWork } from './ownWork';
 import { EVERY_REVISION, pruneContent } from './pruneContent';
-
-export async function countBuyers({ db }: Server, workId: string): Promise<number> {
-  const buyers = await db.collection(paths.unlocks).where('workId', '==', workId).count().get();
-  return buyers.data().count;
-}
 
 /** A published work's document stays, marked deleted, so that nobody can take over its links. */
 export async function deleteWork(server: Server, uid: string, workId: string) {
@@ -21,10 +19,10 @@ export async function deleteWork(server: Server, uid: string, workId: string) {
       return;
     }
     const work = await readOwnWork(server, transaction, uid, workId);
-    if (work?.status === 'deleted') {
-      return;
-    }
-    if (work) {
+    if (!work) {
+      const blobPaths = await dropUnpublished(server, transaction, workId);
+      releaseFiles.schedule(server, transaction, { uid, workId, blobPaths });
+    } else if (work.status !== 'deleted') {
       await leaveSeries(server, transaction, work);
       transaction.update(ref, {
         status: 'deleted',
@@ -32,11 +30,9 @@ export async function deleteWork(server: Server, uid: string, workId: string) {
         wasHidden: work.status === 'hidden',
         updatedAt: FieldValue.serverTimestamp(),
       });
-    } else {
-      transaction.delete(ref);
+      const thumbnailPath = work.cover?.thumbnailPath ?? null;
+      unlinkWork.schedule(server, transaction, { uid, workId, thumbnailPath });
     }
-    const thumbnailPath = work?.cover?.thumbnailPath ?? null;
-    unlinkWork.schedule(server, transaction, { workId, thumbnailPath });
   });
   return null;
 }
@@ -44,16 +40,16 @@ export async function deleteWork(server: Server, uid: string, workId: string) {
 /** Takes a deleted work out of likes and links, and its content too unless someone paid for it. */
 export const unlinkWork = defineChore({
   kind: 'unlinkWork',
-  params: z.object({ workId: z.string(), thumbnailPath: z.string().nullable() }),
-  async step(context, { workId, thumbnailPath }) {
+  params: z.object({ uid: z.string(), workId: z.string(), thumbnailPath: z.string().nullable() }),
+  async step(context, work) {
+    const { workId } = work;
     const { server, batch } = context;
     const next = await deleteMatches(context, [
-      server.db.collection(paths.likes).where('workId', '==', workId),
-      server.db.collectionGroup('links').where('toWorkId', '==', workId),
+      ...likesAndLinksTo(server, workId),
       server.db.collection(paths.links(workId)),
     ]);
-    if (next === null && (await countBuyers(server, workId)) === 0) {
-      pruneContent.schedule(server, batch, { workId, thumbnailPath, below: EVERY_REVISION });
+    if (next === null && !(await hasBuyers(server, workId))) {
+      pruneContent.schedule(server, batch, { ...work, below: EVERY_REVISION });
     }
     return next;
   },

@@ -4,14 +4,16 @@ import {
   discardDraftCall,
   publishWorkCall,
 } from '@meguri/domain/workCalls';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { releaseFiles } from '../files/releaseFiles';
 import type { Server } from '../server';
 import { serve } from '../shared/callable';
-import { countBuyers, deleteWork, unlinkWork } from './deleteWork';
-import { discardDraft } from './discardDraft';
+import { countBuyers } from './audience';
+import { deleteWork, unlinkWork } from './deleteWork';
+import { discardDraft, sweepDrafts } from './discardDraft';
 import { readOwnWork } from './ownWork';
 import { pruneContent } from './pruneContent';
 import { publishWork } from './publishWork';
-import { releaseFiles } from './releaseFiles';
 
 export const workChores = [pruneContent, releaseFiles, unlinkWork];
 
@@ -19,6 +21,9 @@ export function workFunctions(server: Server) {
   return {
     publishWork: serve(publishWorkCall, (request, { uid }) => publishWork(server, uid, request)),
     discardDraft: serve(discardDraftCall, (draft, { uid }) => discardDraft(server, uid, draft)),
+    sweepDrafts: onSchedule({ schedule: 'every 24 hours', timeoutSeconds: 540 }, () =>
+      sweepDrafts(server),
+    ),
     deleteWork: serve(deleteWorkCall, ({ workId }, { uid }) => deleteWork(server, uid, workId)),
     countBuyers: serve(countBuyersCall, ({ workId }, { uid }) =>
       server.db.runTransaction(

@@ -7,6 +7,8 @@ import { isEqual, uniq } from 'es-toolkit';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { refuseIfSuspended } from '../accounts/account';
 import { spendQuota } from '../accounts/quota';
+import { claimFiles } from '../files/claims';
+import { filesOfPage } from '../files/releaseFiles';
 import { announceWork } from '../notifications/announceWork';
 import type { Server } from '../server';
 import { refuse } from '../shared/callable';
@@ -73,7 +75,7 @@ async function switchRevision(
   const now = FieldValue.serverTimestamp();
   if (current) {
     const thumbnailPath = current.cover?.thumbnailPath ?? null;
-    pruneContent.schedule(server, transaction, { workId, below: revision, thumbnailPath });
+    pruneContent.schedule(server, transaction, { uid, workId, below: revision, thumbnailPath });
   } else {
     await spendQuota(server, transaction, uid, 'publish');
     announceWork.schedule(server, transaction, { workId, creatorId: uid, title: fields.title });
@@ -85,6 +87,10 @@ async function switchRevision(
   if (outline) {
     transaction.set(db.doc(paths.outline(workId)), { ...outline, revision });
   }
+  claimFiles(server, transaction, paths.fileClaim(uid, 'work', workId), {
+    holderId: workId,
+    blobPaths: content.cover ? [content.cover.thumbnailPath, ...parts.flatMap(filesOfPage)] : [],
+  });
   transaction.update(db.doc(paths.work(workId)), {
     ...fields,
     ...content,
