@@ -261,9 +261,10 @@ service cloud.firestore {
       }
 
       // A `next` link is written by setNextPart, which keeps the series in order.
+      // A draft has no links: they would outlive it, under an id that anyone may take.
       match /links/{toWorkId} {
         allow read: if signedIn() && maySee(workOf(workId));
-        allow create: if signedIn() && mayEdit(workOf(workId))
+        allow create: if signedIn() && mayEdit(workOf(workId)) && workOf(workId).status != 'draft'
           && toWorkId != workId
           && workOf(toWorkId).status == 'published'
           && incoming() == { 'fromWorkId': workId, 'toWorkId': toWorkId, 'kind': 'related', 'createdAt': request.time };
