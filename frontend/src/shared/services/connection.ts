@@ -47,6 +47,8 @@ export function watchConnection(session: Session): () => void {
     }
   }
 
+  // A request of the last person may have timed out after they had signed out.
+  probeWhileOffline();
   const stopProbing = onlineManager.subscribe(probeWhileOffline);
   const stopListening = NetInfo.addEventListener(({ isConnected }) => {
     if (isConnected === false) {
