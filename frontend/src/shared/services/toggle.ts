@@ -6,23 +6,25 @@ interface Toggle {
   save: (isOn: boolean) => Promise<void>;
 }
 
-const beingSaved = new WeakSet<object>();
+/** The last tap on each subject that is being saved. A refresh may change what is shown meanwhile. */
+const wanted = new WeakMap<object, boolean>();
 
 /** Flips at once and saves behind. Rapid taps settle on the last; a failure shows what is saved. */
 export async function flip({ subject, isShownOn, show, save }: Toggle): Promise<void> {
+  const isBeingSaved = wanted.has(subject);
   let isSavedOn = isShownOn();
+  wanted.set(subject, !isSavedOn);
   show(!isSavedOn);
-  if (beingSaved.has(subject)) {
+  if (isBeingSaved) {
     return;
   }
-  beingSaved.add(subject);
   try {
-    while (isShownOn() !== isSavedOn) {
+    while (wanted.get(subject) !== isSavedOn) {
       await save(!isSavedOn);
       isSavedOn = !isSavedOn;
     }
   } finally {
-    beingSaved.delete(subject);
+    wanted.delete(subject);
     if (isShownOn() !== isSavedOn) {
       show(isSavedOn);
     }
