@@ -1,9 +1,10 @@
 import type { Notification } from '@meguri/domain/notification';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
-import { pagedQuery, usePaged, type Paged, type Pages } from '../../shared/hooks/usePaged';
+import { pagedQuery, usePaged, type Paged } from '../../shared/hooks/usePaged';
 import { useSession } from '../../shared/hooks/useSession';
 import { useViewer } from '../../shared/hooks/useViewer';
+import { changeCachedItems } from '../../shared/services/listCache';
 import { logFailure } from '../../shared/services/notices';
 import { fetchNotifications, watchNewest } from './NotificationsService';
 import { isFromAnyOf, joinLive, mayHaveGap } from './NotificationsTransform';
@@ -41,14 +42,7 @@ export function useNotifications(): Paged<Notification> {
 
 /** Fetched pages are not watched, so they are told. Without an id, all of them are read. */
 export function showAsRead(client: QueryClient, id?: string): void {
-  const mark = (item: Notification) =>
-    id === undefined || id === item.id ? { ...item, readAt: item.readAt ?? Date.now() } : item;
-  client.setQueryData<Pages<Notification>>(
-    LIST_KEY,
-    list =>
-      list && {
-        ...list,
-        pages: list.pages.map(page => ({ ...page, items: page.items.map(mark) })),
-      },
+  changeCachedItems<Notification>(client, { queryKey: LIST_KEY }, item =>
+    id === undefined || id === item.id ? { ...item, readAt: item.readAt ?? Date.now() } : item,
   );
 }

@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { countCircle, fetchIsFollowing, saveFollow, type Circle } from '../services/followService';
+import { readAgain } from '../services/listCache';
 import { useAskForPush } from './usePushPermission';
 import { useSession } from './useSession';
 import { useToggle } from './useToggle';
@@ -41,9 +42,7 @@ export function useFollow(uid: string) {
       }
       // While a later tap waits to be saved, the server's counts would undo it on screen.
       if (client.getQueryData(queryKey) === isOn) {
-        for (const circle of circles) {
-          void client.invalidateQueries({ queryKey: followKeys.circle(circle) });
-        }
+        circles.forEach(circle => readAgain(client, followKeys.circle(circle)));
       }
     },
   });

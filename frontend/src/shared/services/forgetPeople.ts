@@ -2,6 +2,7 @@ import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import { isPlainObject } from 'es-toolkit';
 import { z } from 'zod';
 import type { Page } from '../transforms/page';
+import { changeCachedItems } from './listCache';
 
 const AUTHOR_FIELDS = ['creatorId', 'ownerId', 'actorId'];
 
@@ -30,17 +31,13 @@ export function forgetPeople(client: QueryClient, uids: string[]): () => void {
     return isPlainObject(record) && AUTHOR_FIELDS.some(field => people.has(record[field]));
   }
 
-  function takeOutRecords({ queryKey, state: { data, dataUpdatedAt } }: Query): void {
+  function takeOutRecords({ queryKey, state: { data } }: Query): void {
     const records = isList(data) ? data.pages.flatMap(page => page.items) : [data];
     const theirs = records.filter(isTheirs);
     theirs.flatMap(record => record.id ?? []).forEach(id => unwantedInKeys.add(id));
 
     if (isList(data) && theirs.length > 0) {
-      const pages = data.pages.map(page => ({
-        ...page,
-        items: page.items.filter(item => !isTheirs(item)),
-      }));
-      client.setQueryData(queryKey, { ...data, pages }, { updatedAt: dataUpdatedAt });
+      changeCachedItems(client, { queryKey, exact: true }, item => (isTheirs(item) ? null : item));
     }
   }
 

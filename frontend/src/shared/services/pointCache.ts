@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { readAgain } from './listCache';
 
 const BOOKS = 'books';
 
@@ -10,7 +11,5 @@ export const bookKeys = {
 
 /** After a purchase or an unlock. The balance needs none of this: it is watched. */
 export function refreshBooks(client: QueryClient): void {
-  const books = { queryKey: [BOOKS] };
-  // Invalidating alone lets a first load that is under way finish with its older answer.
-  void client.cancelQueries(books).then(() => client.invalidateQueries(books));
+  readAgain(client, [BOOKS]);
 }

@@ -1,6 +1,7 @@
 import type { Work } from '@meguri/domain/work';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { Page } from '../transforms/page';
+import { changeCachedItems } from './listCache';
 
 type WorkList = InfiniteData<Page<Work, unknown>>;
 
@@ -24,15 +25,9 @@ export function changeCachedWork(
   workId: string,
   change: (work: Work) => Work | null,
 ): void {
-  const holdsWork = (page: Page<Work, unknown>) => page.items.some(work => work.id === workId);
-  const changePage = (page: Page<Work, unknown>) => ({
-    ...page,
-    items: page.items.flatMap(work => (work.id === workId ? (change(work) ?? []) : work)),
-  });
-
   client.setQueryData<Work | null>(workKeys.one(workId), work => work && change(work));
-  client.setQueriesData<WorkList>({ queryKey: workKeys.list() }, list =>
-    list?.pages.some(holdsWork) ? { ...list, pages: list.pages.map(changePage) } : undefined,
+  changeCachedItems<Work>(client, { queryKey: workKeys.list() }, work =>
+    work.id === workId ? change(work) : work,
   );
 }
 
