@@ -1,4 +1,5 @@
 import { compact, differenceBy, orderBy, range } from 'es-toolkit';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { Session } from '../../../shared/ports/Ports';
 import {
@@ -11,6 +12,9 @@ import {
 import { draftHeadSchema, type Draft, type DraftHead, type DraftValues } from './draft';
 
 const HEAD = 'head';
+
+// Publishing may remove a draft just as its form saves it.
+const inTurn = pLimit(1);
 
 export function draftKey({ uid }: Session, draftId: string, name: string): string {
   return userKey(uid, `drafts/${draftId}/${name}`);
@@ -45,7 +49,14 @@ export async function loadDraft(session: Session, id: string): Promise<Draft | n
 }
 
 /** Writes what differs from the values saved before, then removes what is no longer named. */
-export async function saveDraft(
+export function saveDraft(session: Session, draft: Draft, before: DraftValues | null) {
+  return inTurn(async () => {
+    const isStillThere = await readStored(draftKey(session, draft.id, HEAD), z.unknown());
+    await writeChanges(session, draft, isStillThere ? before : null);
+  });
+}
+
+async function writeChanges(
   session: Session,
   { id, isEdit, values: { body, ...values } }: Draft,
   before: DraftValues | null,
@@ -66,7 +77,9 @@ export async function saveDraft(
   }
 }
 
-export async function removeDraft(session: Session, id: string): Promise<void> {
-  await removeStored(await listStored(draftKey(session, id, '')));
-  await session.localFiles.removeKept(draftFolder(session, id));
+export function removeDraft(session: Session, id: string): Promise<void> {
+  return inTurn(async () => {
+    await removeStored(await listStored(draftKey(session, id, '')));
+    await session.localFiles.removeKept(draftFolder(session, id));
+  });
 }
