@@ -112,10 +112,16 @@ test('upload: a cancelled draft that is discarded leaves nothing on the server',
   const creator = await startManga(page, [1, 2, 3].map(numbered));
   let uploads = 0;
   await onUpload(page, route => ((uploads += 1) <= 2 ? route.continue() : undefined));
-  await button(page, 'Publish').click();
+
+  // Two taps that come before the next render: Cancel has to end both.
+  await expect(button(page, 'Publish')).toBeEnabled();
+  await button(page, 'Publish').evaluate(element => [element.click(), element.click()]);
   await expect.poll(() => filesOf(creator)).toHaveLength(2);
 
+  await expect.poll(() => uploads).toBe(4);
+  const abandoned = page.waitForEvent('requestfailed', request => request.method() === 'PUT');
   await button(page, 'Cancel').click();
+  await abandoned;
   await expect(field(page, 'Title')).toHaveValue('Pages');
   await page.goto('/me/drafts');
   await button(page, 'Discard Pages').click();

@@ -35,14 +35,17 @@ export function usePublish(draftId: string, onDone: (work: Work) => void) {
       }),
     onSuccess: work => {
       putWork(client, work.id, work);
-      void refreshWorks(client, work.id);
       void client.invalidateQueries(draftsQuery(session));
       // Also after a Cancel that came too late: the form must not outlive its draft.
       onDone(work);
     },
+    // The work may be public although its links failed.
+    onSettled: () => void refreshWorks(client, draftId),
   });
 
   function start(attempt: Attempt): void {
+    // Or the first of two quick taps could never be cancelled.
+    running.current?.abort();
     running.current = new AbortController();
     setStatus({});
     setIsPublic(false);
