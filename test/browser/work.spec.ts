@@ -163,6 +163,44 @@ test('links: related works come from likes, a title or a pasted link, and can be
   expect(await storedIn(paths.links(work.id))).toHaveLength(2);
 });
 
+test('series: an edit cuts only the links that its writer removed', async ({ page }) => {
+  const creator = await addUser();
+  const [one, two, three] = await Promise.all(
+    ['One', 'Two', 'Three'].map(title => addWork(creator, { title })),
+  );
+  await callAs(creator, 'setNextPart', { workId: one.id, nextWorkId: two.id });
+  await signIn(page, creator, `/post?workId=${two.id}`);
+  await button(page, 'Remove the link to One').click();
+
+  await callAs(creator, 'setNextPart', { workId: two.id, nextWorkId: three.id });
+  await publish(page, 'Publish changes');
+
+  expect(await storedIn(paths.links(one.id))).toEqual([]);
+  expect(await storedIn(paths.links(two.id))).toMatchObject([{ toWorkId: three.id }]);
+});
+
+test('series: a loop is refused, and the half that got linked can be taken back', async ({
+  page,
+}) => {
+  const creator = await addUser();
+  const [one, two] = await Promise.all(['One', 'Two'].map(title => addWork(creator, { title })));
+  await callAs(creator, 'setNextPart', { workId: one.id, nextWorkId: two.id });
+  await signIn(page, creator, '/post');
+  await fillPost(page, { genre: 'poem', title: 'Prologue', body: 'Before' });
+  await button(page, 'Choose the previous part').click();
+  await button(page, 'Two').click();
+  await button(page, 'Choose the next part').click();
+  await button(page, 'One').click();
+  await button(page, 'Publish').click();
+
+  await button(page, 'Back to the form').click();
+  await button(page, 'Remove the link to Two').click();
+  const prologue = await publish(page);
+
+  expect(await storedIn(paths.links(two.id))).toEqual([]);
+  expect(await storedIn(paths.links(prologue.id))).toMatchObject([{ toWorkId: one.id }]);
+});
+
 test('series: hidden and deleted parts drop out, and the contents list the rest', async ({
   page,
 }) => {

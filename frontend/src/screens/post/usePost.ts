@@ -10,6 +10,7 @@ import { useIsOnline } from '../../shared/hooks/useIsOnline';
 import { showFailure } from '../../shared/services/notices';
 import type { DraftValues } from './drafts/draft';
 import type { OpenedDraft } from './drafts/draftKeeper';
+import { knownNeighbourIds } from './drafts/DraftTransform';
 import { useAutosave } from './drafts/useAutosave';
 import { PICKING_KEY } from './pages/usePages';
 import { postFormSchema } from './PostTransform';
@@ -41,6 +42,7 @@ export function usePost(draft: OpenedDraft, onInvalid: (errors: FieldErrors<Draf
   }
 
   const submit = form.handleSubmit(async fields => {
+    form.setValue('neighbourIds', knownNeighbourIds(form.getValues()));
     // A device too full for the draft is no reason not to publish.
     await flush().catch(showFailure);
     publishing.start({ draft: { ...draft, values: form.getValues() }, fields });

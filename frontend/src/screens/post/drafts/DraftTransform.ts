@@ -1,6 +1,6 @@
 import { splitIntoChunks } from '@meguri/domain/text/chunks';
 import type { PostingOptions, Work } from '@meguri/domain/work';
-import { pick } from 'es-toolkit';
+import { pick, union } from 'es-toolkit';
 import type { DraftLinks, DraftPage, DraftValues, TypedOptions } from './draft';
 
 export function toTypedOptions(options: PostingOptions): TypedOptions {
@@ -40,7 +40,16 @@ export function valuesOf(work: Work, { pages, body, links }: Content): DraftValu
     pages,
     body: splitIntoChunks(body),
     links,
+    neighbourIds: knownNeighbourIds({ links }),
   };
+}
+
+export function knownNeighbourIds({
+  links,
+  neighbourIds = [],
+}: Pick<DraftValues, 'links' | 'neighbourIds'>): string[] {
+  const linkedIds = [...links.previous, ...links.next].map(part => part.id);
+  return union(neighbourIds, linkedIds);
 }
 
 /** Choices alone make no draft. */

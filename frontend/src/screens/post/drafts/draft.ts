@@ -36,7 +36,7 @@ const typedOptionsSchema = postingOptionsSchema.extend({ pointPrice: z.string() 
 export type TypedOptions = z.infer<typeof typedOptionsSchema>;
 
 /** The form as typed. It has no limits: a draft keeps whatever was entered. */
-export const draftValuesSchema = typedOptionsSchema.extend({
+const draftValuesSchema = typedOptionsSchema.extend({
   genre: genreSchema,
   title: z.string(),
   caption: z.string(),
@@ -48,6 +48,8 @@ export const draftValuesSchema = typedOptionsSchema.extend({
   /** The parts that the editor shows one at a time. Joined, they are the body. */
   body: z.array(z.string()),
   links: z.record(z.enum(LINK_KINDS), z.array(linkedWorkSchema)),
+  /** Parts that the draft began with or has linked. One that was linked elsewhere is never cut. */
+  neighbourIds: z.array(z.string()).optional(),
 });
 export type DraftValues = z.infer<typeof draftValuesSchema>;
 

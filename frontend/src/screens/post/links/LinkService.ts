@@ -1,14 +1,15 @@
 import { setNextPartCall } from '@meguri/domain/link';
 import { paths } from '@meguri/domain/paths';
 import type { Work } from '@meguri/domain/work';
-import { compact, difference } from 'es-toolkit';
+import { compact, difference, intersection } from 'es-toolkit';
 import { doc, serverTimestamp } from 'firebase/firestore';
 import type { Session } from '../../../shared/ports/Ports';
-import { call, commit } from '../../../shared/services/firestore';
+import { commit } from '../../../shared/services/firestore';
+import { call } from '../../../shared/services/functions';
 import { fetchNeighbour, fetchRelatedIds } from '../../../shared/services/linkService';
 import { fetchPublishedWorks } from '../../../shared/services/workService';
 import { Failure } from '../../../shared/transforms/failure';
-import type { DraftLinks, LinkedWork, LinkKind } from '../drafts/draft';
+import type { DraftLinks, DraftValues, LinkedWork, LinkKind } from '../drafts/draft';
 
 const toLinked = (works: (Work | null)[]) => compact(works).map(({ id, title }) => ({ id, title }));
 const idsOf = (works: LinkedWork[]) => works.map(work => work.id);
@@ -43,8 +44,12 @@ export async function checkPlaceIsFree(
   }
 }
 
-/** Makes the work's links these. Safe to repeat: it changes only what differs. */
-export async function saveLinks(session: Session, work: Work, links: DraftLinks): Promise<void> {
+/** Makes the work's links the draft's. Safe to repeat: it changes only what differs. */
+export async function saveLinks(
+  session: Session,
+  work: Work,
+  { links, neighbourIds = [] }: DraftValues,
+): Promise<void> {
   const [series, relatedIds, related] = await Promise.all([
     fetchSeriesLinks(session, work),
     fetchRelatedIds(session, work.id),
@@ -53,6 +58,7 @@ export async function saveLinks(session: Session, work: Work, links: DraftLinks)
   const had = { previous: idsOf(series.previous), next: idsOf(series.next), related: relatedIds };
   const wanted = { ...links, related };
   const dropped = (kind: LinkKind) => difference(had[kind], idsOf(wanted[kind]));
+  const cut = (kind: LinkKind) => intersection(dropped(kind), neighbourIds);
   const added = (kind: LinkKind) => difference(idsOf(wanted[kind]), had[kind]);
   const linkTo = (toWorkId: string) => doc(session.db, paths.link(work.id, toWorkId));
 
@@ -61,8 +67,8 @@ export async function saveLinks(session: Session, work: Work, links: DraftLinks)
     await commit(session, write => dropped('related').map(id => write.delete(linkTo(id))));
   }
   for (const step of [
-    ...dropped('previous').map(workId => ({ workId, nextWorkId: null })),
-    ...dropped('next').map(() => ({ workId: work.id, nextWorkId: null })),
+    ...cut('previous').map(workId => ({ workId, nextWorkId: null })),
+    ...cut('next').map(() => ({ workId: work.id, nextWorkId: null })),
     ...added('previous').map(workId => ({ workId, nextWorkId: work.id })),
     ...added('next').map(nextWorkId => ({ workId: work.id, nextWorkId })),
   ]) {

@@ -5,7 +5,7 @@ import { blobPathsOf } from '@meguri/domain/workContent';
 import { difference } from 'es-toolkit';
 import type { Session } from '../../../shared/ports/Ports';
 import { fetchPages } from '../../../shared/services/contentService';
-import { call } from '../../../shared/services/firestore';
+import { call } from '../../../shared/services/functions';
 import { fetchWork } from '../../../shared/services/workService';
 import { Failure } from '../../../shared/transforms/failure';
 import type { Draft, DraftPage } from '../drafts/draft';
@@ -54,7 +54,7 @@ export async function publishDraft(
     throw new Failure('gone');
   }
   if (before ?? Object.values(values.links).flat().length > 0) {
-    await saveLinks(session, work, values.links);
+    await saveLinks(session, work, values);
   }
   const named = pages.flatMap((page, at) => planFiles(page, at === 0)).map(file => file.blobPath);
   const hasLeftovers = difference(journal.read().startedPaths, named).length > 0;
