@@ -80,8 +80,8 @@ test('unlock: no locked text or file path reaches the device before it is paid f
 
   await signIn(page, viewer);
   await expect(link(page, 'Comic')).toBeVisible();
-  for (const path of [`/works/${manga.id}/pages?page=1`, `/works/${story.id}`]) {
-    await page.goto(path);
+  for (const path of [`${manga.id}/pages?page=1`, story.id, `${story.id}/text`]) {
+    await page.goto(`/works/${path}`);
     await expect(button(page, 'Unlock for 100 points')).toBeVisible();
   }
 
