@@ -9,13 +9,14 @@ import {
   fillSignIn,
   link,
   signIn,
-  storedOnDevice,
   tab,
   test,
   text,
 } from '../support/browser';
 import { cardTitles } from '../support/cards';
+import { readDevice } from '../support/deviceStorage';
 
+const storedOnDevice = async page => JSON.stringify(await readDevice(page));
 const banner = page => text(page, 'Offline — showing what is saved');
 const heart = (page, title) => page.getByRole('checkbox', { name: `Like ${title}`, exact: true });
 

@@ -6,7 +6,8 @@ import type { Session } from '../../shared/ports/Ports';
 import { askSocialCredential, signOut } from '../../shared/services/authService';
 import { askServer } from '../../shared/services/connection';
 import { listStored, removeStored, userKey } from '../../shared/services/deviceStorage';
-import { call, documentExists } from '../../shared/services/firestore';
+import { documentExists } from '../../shared/services/firestore';
+import { call } from '../../shared/services/functions';
 import { Failure } from '../../shared/transforms/failure';
 
 /** How a person shows that the account is theirs. */

@@ -2,8 +2,8 @@ import { planAvatar } from '@meguri/domain/imagePlan';
 import type { ProfileFields } from '@meguri/domain/user';
 import { noop } from 'es-toolkit';
 import type { ImageFile } from '../../shared/ports/files';
-import type { MediaStore } from '../../shared/ports/MediaStore';
 import type { Session } from '../../shared/ports/Ports';
+import { supplied } from '../../shared/ports/supplied';
 import { withinDeadline } from '../../shared/services/connection';
 import { newBlobPath } from '../../shared/services/ids';
 import { inspectImage } from '../../shared/services/imageService';
@@ -18,13 +18,6 @@ export interface NewAvatar {
 }
 
 export type AvatarChoice = NewAvatar | 'kept' | 'removed';
-
-function storeOf({ mediaStore }: Session): MediaStore {
-  if (!mediaStore) {
-    throw new Failure('unavailable');
-  }
-  return mediaStore;
-}
 
 /** Null if the person cancels. */
 export async function pickAvatar(session: Session): Promise<NewAvatar | null> {
@@ -53,6 +46,7 @@ export async function saveEdits(session: Session, fields: ProfileFields, avatar:
   if (await isAnothersHandle(session, fields.handle)) {
     return 'handleTaken';
   }
-  const avatarUrl = await withinDeadline(storeOf(session).put(avatar.blobPath, avatar.file, noop));
+  const store = supplied(session.mediaStore);
+  const avatarUrl = await withinDeadline(store.put(avatar.blobPath, avatar.file, noop));
   return saveProfile(session, { ...fields, avatarUrl });
 }

@@ -1,14 +1,10 @@
 import { PAGE_DIRECTIONS } from '@meguri/domain/genre';
 import type { Work } from '@meguri/domain/work';
-import { throttle } from 'es-toolkit';
-import { useEffect, useMemo, useState } from 'react';
-import { AppState } from 'react-native';
+import { useMemo, useState } from 'react';
 import { z } from 'zod';
-import { useChangeDeviceValue, type DeviceValue } from '../../shared/hooks/useDeviceValue';
+import type { DeviceValue } from '../../shared/hooks/useDeviceValue';
+import { useSaveBookmark } from '../../shared/hooks/useSaveBookmark';
 import type { Place } from './ImageReaderTransform';
-
-const MAX_BOOKMARKS = 200;
-const SAVE_EVERY_MS = 500;
 
 export type PageDirection = (typeof PAGE_DIRECTIONS)[number];
 
@@ -33,27 +29,11 @@ export function useBookmark(work: Work, saved: Bookmark | undefined, start: Plac
   const [place, setPlace] = useState(start);
   const [chosen, setDirection] = useState(saved?.direction ?? null);
 
-  const change = useChangeDeviceValue(BOOKMARKS);
-  const save = useMemo(
-    () =>
-      throttle((latest: Bookmark) => {
-        change(all =>
-          [latest, ...all.filter(other => other.workId !== latest.workId)].slice(0, MAX_BOOKMARKS),
-        );
-      }, SAVE_EVERY_MS),
-    [change],
+  const bookmark = useMemo(
+    () => ({ workId: work.id, ...place, direction: chosen }),
+    [chosen, place, work.id],
   );
-  useEffect(
-    () => save({ workId: work.id, ...place, direction: chosen }),
-    [chosen, place, save, work.id],
-  );
-  useEffect(() => {
-    const appState = AppState.addEventListener('change', save.flush);
-    return () => {
-      appState.remove();
-      save.flush();
-    };
-  }, [save]);
+  useSaveBookmark(BOOKMARKS, bookmark);
 
   const creators = PAGE_DIRECTIONS.find(direction => direction === work.direction) ?? 'ltr';
   return { place, setPlace, direction: chosen ?? creators, setDirection };

@@ -11,7 +11,8 @@ import { paths } from '@meguri/domain/paths';
 import { reportSchema, type ReportStatus } from '@meguri/domain/report';
 import { collection, query, where } from 'firebase/firestore';
 import type { Session } from '../../shared/ports/Ports';
-import { call, readDocument, readPage } from '../../shared/services/firestore';
+import { readDocument, readPage } from '../../shared/services/firestore';
+import { call } from '../../shared/services/functions';
 import type { Cursor, Page } from '../../shared/transforms/page';
 import { piecesSchema, type Piece } from './ModerationTransform';
 

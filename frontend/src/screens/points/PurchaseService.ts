@@ -1,11 +1,12 @@
 import { confirmPurchaseCall, openShopCall } from '@meguri/domain/pointCalls';
 import type { PurchaseStatus } from '@meguri/domain/points';
-import type { Billing, StorePack, StorePurchase } from '../../shared/ports/Billing';
+import type { StorePack, StorePurchase } from '../../shared/ports/Billing';
 import type { Session } from '../../shared/ports/Ports';
+import { supplied } from '../../shared/ports/supplied';
 import { withinDeadline } from '../../shared/services/connection';
-import { call } from '../../shared/services/firestore';
+import { call } from '../../shared/services/functions';
 import { logFailure } from '../../shared/services/notices';
-import { Failure, reasonOf } from '../../shared/transforms/failure';
+import { reasonOf } from '../../shared/transforms/failure';
 
 /** A pack that this person can buy: the server's points at the store's price. */
 export interface Offer extends StorePack {
@@ -16,12 +17,7 @@ export interface Offer extends StorePack {
 /** An unconfirmed purchase may have been paid for, but the server could not check it yet. */
 export type Outcome = PurchaseStatus | 'cancelled' | 'refused' | 'unconfirmed';
 
-function billingOf({ billing }: Session): Billing {
-  if (!billing) {
-    throw new Failure('unavailable');
-  }
-  return billing;
-}
+const billingOf = ({ billing }: Session) => supplied(billing);
 
 export async function fetchOffers(session: Session): Promise<Offer[]> {
   const { packs, accountToken } = await call(session, openShopCall, {});

@@ -2,7 +2,8 @@ import type { Work } from '@meguri/domain/work';
 import { countBuyersCall, deleteWorkCall } from '@meguri/domain/workCalls';
 import { query, where } from 'firebase/firestore';
 import type { Session } from '../../shared/ports/Ports';
-import { call, readCount } from '../../shared/services/firestore';
+import { readCount } from '../../shared/services/firestore';
+import { call } from '../../shared/services/functions';
 import { fetchRelatedIds, publishedParts } from '../../shared/services/linkService';
 import { fetchPublishedWorks } from '../../shared/services/workService';
 

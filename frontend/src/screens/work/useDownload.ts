@@ -3,8 +3,8 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useSession } from '../../shared/hooks/useSession';
 import { pagesQuery } from '../../shared/hooks/useWorkContent';
-import { Failure } from '../../shared/transforms/failure';
-import { toDownloads } from './WorkTransform';
+import { supplied } from '../../shared/ports/supplied';
+import { toDownloads } from './DownloadTransform';
 
 /** Saves one page or all. Trying again skips what is saved, and leaving stops it. */
 export function useDownload(work: Work) {
@@ -23,10 +23,7 @@ export function useDownload(work: Work) {
   const download = useMutation({
     meta: { showsOwnFailure: true },
     mutationFn: async (which: number | 'all') => {
-      const { mediaStore, gallery } = session;
-      if (!mediaStore) {
-        throw new Failure('unavailable');
-      }
+      const mediaStore = supplied(session.mediaStore);
       const pages = await client.query({ ...pagesQuery(session, work), networkMode: 'always' });
       const files = toDownloads(
         work.title,
@@ -35,7 +32,7 @@ export function useDownload(work: Work) {
       for (const [index, { blobPath, name }] of files.entries()) {
         setProgress(index / files.length);
         if (isWanted.current && !savedPaths.has(blobPath)) {
-          await gallery.save(mediaStore.getUrl(blobPath), name);
+          await session.gallery.save(mediaStore.getUrl(blobPath), name);
           savedPaths.add(blobPath);
         }
       }

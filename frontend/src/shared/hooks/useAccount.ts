@@ -1,8 +1,8 @@
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { Session } from '../ports/Ports';
+import { fetchAccount, watchAccount } from '../services/accountService';
 import { logFailure } from '../services/notices';
-import { fetchAccount, watchAccount } from '../services/viewerService';
 import { useSession } from './useSession';
 
 function accountQuery(session: Session) {

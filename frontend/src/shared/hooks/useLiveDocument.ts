@@ -1,9 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { z } from 'zod';
-import { readDocument, watchDocument } from '../services/firestore';
+import { nullOnceRefused, readDocument, watchDocument } from '../services/firestore';
 import { logFailure } from '../services/notices';
-import { reasonOf } from '../transforms/failure';
 import { nullIfRefused } from '../transforms/nullIfRefused';
 import { useSession } from './useSession';
 
@@ -16,10 +15,7 @@ export function useLiveDocument<T>(path: string, schema: z.ZodType<T>) {
 
   useEffect(() => {
     const onChange = (value: T | null) => void client.setQueryData(keyOf(path), value);
-    return watchDocument(session, path, schema, {
-      onChange,
-      onError: error => (reasonOf(error) === 'notAllowed' ? onChange(null) : logFailure(error)),
-    });
+    return watchDocument(session, path, schema, nullOnceRefused({ onChange, onError: logFailure }));
   }, [client, session, path, schema]);
 
   return useQuery({

@@ -1,4 +1,3 @@
-import type { Callable } from '@meguri/domain/callable';
 import {
   doc,
   documentId,
@@ -16,9 +15,9 @@ import {
   type Query,
   type Transaction,
 } from 'firebase/firestore';
-import { httpsCallable } from 'firebase/functions';
 import { z } from 'zod';
 import type { Session } from '../ports/Ports';
+import { reasonOf } from '../transforms/failure';
 import type { Cursor, Page } from '../transforms/page';
 import { askServer } from './connection';
 
@@ -90,6 +89,14 @@ export interface Watcher<T> {
   onError: (error: unknown) => void;
 }
 
+/** For a document that the rules may take away, which is an answer and not a failure. */
+export function nullOnceRefused<T>({ onChange, onError }: Watcher<T | null>): Watcher<T | null> {
+  return {
+    onChange,
+    onError: error => (reasonOf(error) === 'notAllowed' ? onChange(null) : onError(error)),
+  };
+}
+
 const FROM_SERVER_TOO = { includeMetadataChanges: true };
 
 /** Reports what the server says, now and on each change. Returns the way to stop. */
@@ -138,13 +145,4 @@ export function commit(
       { maxAttempts: 1 },
     ),
   );
-}
-
-export async function call<Input extends z.ZodType, Output extends z.ZodType>(
-  { functions }: Session,
-  contract: Callable<Input, Output>,
-  input: z.input<Input>,
-): Promise<z.output<Output>> {
-  const { data } = await askServer(() => httpsCallable(functions, contract.name)(input));
-  return contract.output.parse(data);
 }

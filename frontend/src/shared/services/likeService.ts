@@ -8,7 +8,7 @@ import { batched } from './batched';
 import { commit, readAll, readPage } from './firestore';
 import { fetchPublishedWorks } from './workService';
 
-export function ownLikes({ db, uid }: Session): Query {
+function ownLikes({ db, uid }: Session): Query {
   return query(collection(db, paths.likes), where('userId', '==', uid));
 }
 

@@ -1,8 +1,8 @@
 import type { Device } from '@meguri/domain/notification';
 import { paths } from '@meguri/domain/paths';
 import type { Locale } from '@meguri/domain/user';
-import { Mutex } from 'es-toolkit';
 import { doc, serverTimestamp } from 'firebase/firestore';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { Ports, Session } from '../ports/Ports';
 import type { Push } from '../ports/Push';
@@ -18,13 +18,8 @@ const RETRY_MS = 5_000;
 const registrationSchema = z.object({ uid: z.string(), token: z.string() });
 const readRegistration = () => readStored(REGISTRATION_KEY, registrationSchema);
 
-const tokenLock = new Mutex();
-
 /** One change at a time, so that a late deletion cannot end the next person's token. */
-async function inTurn<T>(changeToken: () => Promise<T>): Promise<T> {
-  await tokenLock.acquire();
-  return changeToken().finally(() => tokenLock.release());
-}
+const inTurn = pLimit(1);
 
 function deviceRef({ db, uid }: Session, token: string) {
   return doc(db, paths.device(uid, encodeURIComponent(token)));

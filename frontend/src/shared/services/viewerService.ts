@@ -1,10 +1,9 @@
-import { accountSchema, PLAIN_ACCOUNT, type Account } from '@meguri/domain/account';
 import { DEFAULT_FILTERS, filtersSchema, type Viewer } from '@meguri/domain/filters';
 import { paths } from '@meguri/domain/paths';
 import { collection, orderBy, query } from 'firebase/firestore';
 import { z } from 'zod';
 import type { Session } from '../ports/Ports';
-import { readAll, readDocument, watchDocument, type Watcher } from './firestore';
+import { readAll, readDocument } from './firestore';
 
 const blockedIdSchema = z.object({ blockedId: z.string() }).transform(block => block.blockedId);
 
@@ -18,15 +17,4 @@ export async function fetchViewer(session: Session): Promise<Viewer> {
     ),
   ]);
   return { uid, filters: filters ?? DEFAULT_FILTERS, blockedIds };
-}
-
-export async function fetchAccount(session: Session): Promise<Account> {
-  return (await readDocument(session, paths.account(session.uid), accountSchema)) ?? PLAIN_ACCOUNT;
-}
-
-export function watchAccount(session: Session, { onChange, onError }: Watcher<Account>) {
-  return watchDocument(session, paths.account(session.uid), accountSchema, {
-    onChange: account => onChange(account ?? PLAIN_ACCOUNT),
-    onError,
-  });
 }

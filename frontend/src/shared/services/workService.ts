@@ -4,9 +4,16 @@ import { workSchema, workStateSchema, type Work } from '@meguri/domain/work';
 import { collection, query, where, type Query } from 'firebase/firestore';
 import { z } from 'zod';
 import type { Session } from '../ports/Ports';
-import { reasonOf } from '../transforms/failure';
+import { nullIfRefused } from '../transforms/nullIfRefused';
 import type { Cursor, Page } from '../transforms/page';
-import { readAll, readDocument, readPage, watchDocument, type Watcher } from './firestore';
+import {
+  nullOnceRefused,
+  readAll,
+  readDocument,
+  readPage,
+  watchDocument,
+  type Watcher,
+} from './firestore';
 
 const draftSchema = workStateSchema.extend({ status: z.literal('draft') }).transform(() => null);
 
@@ -23,23 +30,14 @@ export function publishedWorks({ db }: Session): Query {
 }
 
 /** Null for a work that is not there, or not there for this person. */
-export async function fetchWork(session: Session, workId: string): Promise<Work | null> {
-  try {
-    return await readDocument(session, paths.work(workId), visibleWorkSchema(session.uid));
-  } catch (error) {
-    if (reasonOf(error) === 'notAllowed') {
-      return null;
-    }
-    throw error;
-  }
+export function fetchWork(session: Session, workId: string): Promise<Work | null> {
+  const schema = visibleWorkSchema(session.uid);
+  return readDocument(session, paths.work(workId), schema).catch(nullIfRefused);
 }
 
 export function watchWork(session: Session, workId: string, watcher: Watcher<Work | null>) {
-  return watchDocument<Work | null>(session, paths.work(workId), visibleWorkSchema(session.uid), {
-    onChange: watcher.onChange,
-    onError: error =>
-      reasonOf(error) === 'notAllowed' ? watcher.onChange(null) : watcher.onError(error),
-  });
+  const schema = visibleWorkSchema(session.uid);
+  return watchDocument<Work | null>(session, paths.work(workId), schema, nullOnceRefused(watcher));
 }
 
 /** Those of up to 30 works that are published, in the order of their ids. */

@@ -4,7 +4,7 @@ import { orderBy } from 'es-toolkit';
 type SavedQuery = DehydratedState['queries'][number];
 
 // Android cannot read back a value over 2 MB, and a character takes up to three bytes.
-export const MAX_CACHE_CHARACTERS = 600_000;
+const MAX_CACHE_CHARACTERS = 600_000;
 
 /** Chooses what the device keeps: what is on screen, then the newest, and of lists the first page. */
 export function fitCache(
