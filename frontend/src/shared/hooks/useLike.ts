@@ -2,6 +2,7 @@ import type { Work } from '@meguri/domain/work';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import type { Session } from '../ports/Ports';
 import { fetchIsLiked, saveLike } from '../services/likeService';
+import { readAgain } from '../services/listCache';
 import { logFailure } from '../services/notices';
 import { changeCachedWork, workKeys } from '../services/workCache';
 import { useSession } from './useSession';
@@ -34,7 +35,7 @@ export function useLike(workId: string) {
     query: likeQuery(session, workId),
     save: async isLiked => {
       await saveLike(session, workId, isLiked);
-      void client.invalidateQueries({ queryKey: LIKED_WORKS_KEY });
+      readAgain(client, LIKED_WORKS_KEY);
     },
     onShow: isLiked =>
       changeCachedWork(client, workId, work => ({
