@@ -7,7 +7,7 @@ import { parseTags } from './text/normalize';
 export const USAGE_SCOPES = ['personal_only', 'non_commercial_credit', 'commercial_ok'] as const;
 export type UsageScope = (typeof USAGE_SCOPES)[number];
 
-export const tagsSchema = z
+const tagsSchema = z
   .array(z.string())
   .max(LIMITS.tags, problem('tooManyTags', LIMITS.tags))
   .refine(

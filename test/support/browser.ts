@@ -74,16 +74,3 @@ export async function expectAccessible(page) {
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
 }
-
-/** Every value in the app's device storage, as one text. */
-export function storedOnDevice(page) {
-  return page.evaluate(async () => {
-    const resultOf = request =>
-      new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
-    const storage = await resultOf(indexedDB.open('meguri'));
-    const [name] = storage.objectStoreNames;
-    const values = await resultOf(storage.transaction(name).objectStore(name).getAll());
-    storage.close();
-    return values.join('\n');
-  });
-}

@@ -2,8 +2,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { compact, mean, retry, zip } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { ImageFile, SourceImage } from '../../../shared/ports/files';
-import type { MediaStore } from '../../../shared/ports/MediaStore';
 import type { Session } from '../../../shared/ports/Ports';
+import { supplied } from '../../../shared/ports/supplied';
 import { logFailure } from '../../../shared/services/notices';
 import { Failure, reasonOf } from '../../../shared/transforms/failure';
 import type { DraftPage } from '../drafts/draft';
@@ -44,7 +44,7 @@ export async function uploadPages(
   }
 
   async function send(blobPath: string, file: ImageFile, onProgress: (fraction: number) => void) {
-    const put = () => mediaStoreOf(session).put(blobPath, file, onProgress, signal);
+    const put = () => supplied(session.mediaStore).put(blobPath, file, onProgress, signal);
     try {
       await retry(() => sending(put), { retries: RETRIES, delay: RETRY_PAUSE_MS, signal });
       await journal.noteStored(blobPath);
@@ -100,18 +100,11 @@ export async function sourceOf(session: Session, page: DraftPage): Promise<Sourc
     return { ...picked, uri: await session.localFiles.uriOfKept(picked.sourcePath) };
   }
   return {
-    uri: mediaStoreOf(session).getUrl(files.blobPath),
+    uri: supplied(session.mediaStore).getUrl(files.blobPath),
     // Its format is not known, so it is handled as one that can be transparent.
     mimeType: 'image/png',
     width: files.width,
     height: files.sliceHeight,
     orientation: 1,
   };
-}
-
-function mediaStoreOf({ mediaStore }: Session): MediaStore {
-  if (!mediaStore) {
-    throw new Failure('unavailable');
-  }
-  return mediaStore;
 }
