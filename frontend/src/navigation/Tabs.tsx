@@ -5,8 +5,9 @@ import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import House from 'lucide-react-native/icons/house';
 import SquarePlus from 'lucide-react-native/icons/square-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HomeScreen } from '../screens/feed/HomeScreen';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
@@ -15,8 +16,9 @@ import { usePush } from '../screens/notifications/usePush';
 import { useUnreadBadge } from '../screens/notifications/useUnreadBadge';
 import { usePurchaseUpdates } from '../screens/points/usePurchaseUpdates';
 import { OwnProfileScreen } from '../screens/profile/OwnProfileScreen';
+import { CrashGuard } from '../shared/components/CrashGuard';
 import { useForgetBlocked } from '../shared/hooks/useBlock';
-import { colors, sizes, typography } from '../shared/theme';
+import { colors, sizes } from '../shared/theme';
 import type { ScreenProps, TabParams } from './routes';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -33,6 +35,11 @@ const ICONS = {
   OwnProfile: tabIcon(UserRound),
 };
 
+/** A crash in one tab leaves the tab bar, and with it the rest of the app. */
+function guardTab({ children }: { children: ReactElement }) {
+  return <CrashGuard>{children}</CrashGuard>;
+}
+
 /** The bottom of every stack, so what has to run all the while starts here. */
 export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
   const { t } = useTranslation();
@@ -44,16 +51,16 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
 
   return (
     <Tab.Navigator
+      screenLayout={guardTab}
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`tabs.${route.name}`),
         tabBarIcon: ICONS[route.name],
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: {
-          fontSize: typography.tag.fontSize,
-          lineHeight: typography.tag.lineHeight,
-        },
+        // Five labels fill a small phone already. On iOS a long press shows one enlarged.
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: styles.label,
         tabBarStyle: { height: sizes.tabBar + insets.bottom },
       })}
     >
@@ -80,3 +87,8 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  // The longest label needs its tab's padding too.
+  label: { maxWidth: '120%', marginHorizontal: -5, fontSize: 10, lineHeight: 16 },
+});
