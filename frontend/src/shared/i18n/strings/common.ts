@@ -70,7 +70,7 @@ export const usageScopes = {
   personal_only: { en: 'Personal use only', ja: '個人利用のみ' },
   non_commercial_credit: {
     en: 'Non-commercial use, with credit',
-    ja: '非営利利用可（クレジット表記が必要）',
+    ja: '非営利のみ可（要クレジット）',
   },
   commercial_ok: { en: 'Commercial use allowed', ja: '商用利用可' },
 } as const satisfies Record<UsageScope, Phrase>;

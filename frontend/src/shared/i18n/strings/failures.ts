@@ -33,7 +33,7 @@ export const failures: Record<FailureReason, Phrase> = {
   },
   imageDamaged: {
     en: 'The file is damaged or cut off.',
-    ja: 'ファイルが壊れているか、途中で切れています。',
+    ja: 'ファイルが破損しているため、読み込めません。',
   },
   imageCount: { en: 'A work has at most 50 images.', ja: '画像は1作品につき50枚までです。' },
   uploadFailed: {

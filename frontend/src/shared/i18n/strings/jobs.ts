@@ -8,19 +8,22 @@ export const jobs = {
   },
   emptyGenre: {
     en: 'No open requests in this genre right now.',
-    ja: 'このジャンルで募集中の依頼は、いまはありません。',
+    ja: 'このジャンルで募集中の依頼はありません。',
   },
   write: { en: 'Write a request', ja: '依頼を出す' },
-  gone: { en: 'This request is no longer available.', ja: 'この依頼は、もう公開されていません。' },
+  gone: {
+    en: 'This request is no longer available.',
+    ja: 'この依頼は削除されたか、公開されていません。',
+  },
   budget: { en: 'Budget', ja: '予算' },
   deadline: { en: 'Deadline', ja: '締切' },
   due: { en: 'Due {{day}}', ja: '{{day}}まで' },
   payment: {
     en: 'Payment is agreed and made outside the app. Meguri and its points take no part in it.',
-    ja: '報酬の取り決めと支払いは、アプリの外で当事者どうしで行います。ポイントは使えません。',
+    ja: '報酬の取り決めと支払いは、当事者同士がアプリの外で行います。ポイントは使えません。',
   },
   states: {
-    overdue: { en: 'Past deadline', ja: '締切済み' },
+    overdue: { en: 'Past deadline', ja: '期限切れ' },
     closed: { en: 'Closed', ja: '募集終了' },
     hidden: { en: 'Hidden', ja: '非公開' },
   },
@@ -103,7 +106,7 @@ export const jobs = {
     },
     private: {
       en: 'Only the two of you can read this conversation.',
-      ja: 'このやりとりを読めるのは、おふたりだけです。',
+      ja: 'あなたと相手だけのやりとりです。',
     },
     works: { en: 'See works', ja: '作品を見る' },
     message: { en: 'Message', ja: 'メッセージ' },

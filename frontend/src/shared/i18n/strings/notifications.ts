@@ -1,7 +1,7 @@
 export const notifications = {
   empty: {
     en: 'Follow creators to hear of their new works here. Replies and purchases appear here too.',
-    ja: 'フォローした作者の新作や、依頼への返信、ポイントの購入結果がここに届きます。',
+    ja: 'フォロー中の作者の新作や依頼への返信などが、ここに届きます。',
   },
   unread: { en: 'Unread', ja: '未読' },
   markRead: { en: 'Mark as read', ja: '既読にする' },

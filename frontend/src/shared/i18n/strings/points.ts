@@ -97,7 +97,7 @@ export const points = {
     title: { en: 'Unlocked works', ja: 'アンロックした作品' },
     empty: {
       en: 'Works you unlock with points appear here.',
-      ja: 'ポイントでアンロックした作品がここに表示されます。',
+      ja: 'ポイントでアンロックした作品がここに並びます。',
     },
     filtered: {
       en: 'Your blocks or filters hide this work.',

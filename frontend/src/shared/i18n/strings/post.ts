@@ -15,7 +15,7 @@ export const post = {
   headings: {
     work: { en: 'Work', ja: '作品' },
     about: { en: 'About it', ja: '作品について' },
-    options: { en: 'Permissions and price', ja: '許可と価格' },
+    options: { en: 'Permissions and price', ja: '公開設定と価格' },
     links: { en: 'Series and links', ja: 'シリーズとリンク' },
   },
   about: {
@@ -27,7 +27,7 @@ export const post = {
       ja: 'スペースで区切って{{max}}個まで',
     },
     sensitiveHint: {
-      en: 'Stays covered until a viewer taps it',
+      en: 'Stays covered until tapped',
       ja: 'タップされるまで内容を隠します',
     },
   },
@@ -68,10 +68,10 @@ export const post = {
       pageBreak: { en: 'Page break', ja: '改ページ' },
       chapter: { en: 'Chapter', ja: '章' },
     },
-    section: { en: 'Section {{section}} of {{total}}', ja: '区切り {{section}} / {{total}}' },
-    sections: { en: 'Go to a section', ja: '区切りへ移動' },
-    previousSection: { en: 'Previous section', ja: '前の区切り' },
-    nextSection: { en: 'Next section', ja: '次の区切り' },
+    section: { en: 'Section {{section}} of {{total}}', ja: 'パート {{section}} / {{total}}' },
+    sections: { en: 'Go to a section', ja: 'パートを選ぶ' },
+    previousSection: { en: 'Previous section', ja: '前のパート' },
+    nextSection: { en: 'Next section', ja: '次のパート' },
     import: { en: 'Import a .txt file', ja: '.txtファイルを読み込む' },
     importQuestion: {
       en: 'The editor already has text. What should happen to it?',
@@ -89,7 +89,10 @@ export const post = {
       ja: 'ほかのアプリへはタイトルとリンクのみ送られます',
     },
     price: { en: 'Price in points', ja: '価格（ポイント）' },
-    priceHint: { en: '0 is free; at most {{max, number}}', ja: '0で無料、最大{{max, number}}' },
+    priceHint: {
+      en: '0 is free; at most {{max, number}}',
+      ja: '0にすると無料です（最大{{max, number}} pt）',
+    },
     lockedPreview: { en: 'What people see before unlocking', ja: 'アンロック前に見える範囲' },
   },
   defaults: {

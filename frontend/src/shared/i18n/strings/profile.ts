@@ -3,7 +3,7 @@ export const profile = {
   blocked: { en: 'You have blocked this person.', ja: 'このユーザーをブロックしています。' },
   noWorks: {
     other: { en: 'No works yet.', ja: 'まだ作品がありません。' },
-    own: { en: 'Works you post appear here.', ja: '投稿した作品がここに表示されます。' },
+    own: { en: 'Works you post appear here.', ja: '投稿した作品がここに並びます。' },
     post: { en: 'Post a work', ja: '作品を投稿する' },
     inGenre: { en: 'No works in this genre.', ja: 'このジャンルの作品はありません。' },
     showAll: { en: 'Show all genres', ja: 'すべてのジャンルを見る' },

@@ -27,13 +27,13 @@ export const settings = {
     muteAi: { en: 'Mute works made with AI', ja: 'AI使用の作品をミュート' },
     muteAiHint: {
       en: 'Goes by the label that creators set.',
-      ja: '投稿者がつけたラベルで判定します。',
+      ja: '作者の申告にもとづきます。',
     },
     mutedTags: { en: 'Muted tags', ja: 'ミュート中のタグ' },
     addTags: { en: 'Tags to mute', ja: 'ミュートするタグ' },
     addTagsHint: {
       en: 'Separate tags with spaces.',
-      ja: 'スペースで区切ると、まとめて追加できます。',
+      ja: 'スペース区切りで複数追加できます。',
     },
     mute: { en: 'Mute', ja: '追加' },
     unmute: { en: 'Unmute #{{tag}}', ja: '#{{tag}} のミュートを解除' },

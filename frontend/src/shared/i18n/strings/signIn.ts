@@ -1,7 +1,7 @@
 export const signIn = {
   tagline: {
-    en: 'Every work gets the same chance to find you.',
-    ja: 'すべての作品に、同じだけのめぐり逢いを。',
+    en: 'Every work gets the same\nchance to find you.',
+    ja: 'すべての作品に、\n同じだけのめぐり逢いを。',
   },
   email: { en: 'Email', ja: 'メールアドレス' },
   password: { en: 'Password', ja: 'パスワード' },
@@ -19,7 +19,7 @@ export const signIn = {
   switchTo: {
     signIn: { en: 'Back to sign-in', ja: 'ログインに戻る' },
     signUp: { en: 'Create an account', ja: 'アカウントを作成' },
-    reset: { en: 'Forgot password?', ja: 'パスワードを忘れた' },
+    reset: { en: 'Forgot password?', ja: 'パスワードをお忘れの方' },
   },
   resetSent: {
     en: 'If that address has an account, a reset link is on its way.',

@@ -83,6 +83,6 @@ export const work = {
   },
   liked: {
     title: { en: 'Liked works', ja: 'いいねした作品' },
-    empty: { en: 'Works you like appear here.', ja: 'いいねした作品がここに表示されます。' },
+    empty: { en: 'Works you like appear here.', ja: 'いいねした作品がここに並びます。' },
   },
 } as const;
