@@ -17,6 +17,11 @@ body,
   scroll-snap-stop: always;
 }
 
+/* On a phone a text shrinks in its row, even where that breaks a word. */
+[dir='auto'] {
+  min-width: 0;
+}
+
 /* A phone's multiline field grows with its text. */
 textarea {
   field-sizing: content;

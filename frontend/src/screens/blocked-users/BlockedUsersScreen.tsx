@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
 import { Message } from '../../shared/components/Message';
 import { PagedList } from '../../shared/components/PagedList';
-import { Screen } from '../../shared/components/Screen';
+import { ListBody, Screen } from '../../shared/components/Screen';
 import { Text } from '../../shared/components/Text';
 import { TopBar } from '../../shared/components/TopBar';
 import { UnblockButton } from '../../shared/components/UnblockButton';
@@ -19,24 +19,26 @@ export function BlockedUsersScreen({ navigation }: ScreenProps<'BlockedUsers'>) 
   return (
     <Screen>
       <TopBar title={t('settings.blockedUsers')} onBack={navigation.goBack} />
-      <PagedList
-        list={blocked}
-        keyExtractor={uid => uid}
-        renderItem={({ item: uid }) => (
-          <View style={styles.row}>
-            <UserRow uid={uid}>
-              <UnblockButton key={uid} uid={uid} />
-            </UserRow>
-          </View>
-        )}
-        empty={<Message icon={Ban} text={t('safety.blocked.empty')} />}
-        end={
-          <Text variant="note" style={styles.row}>
-            {t('safety.blocked.note')}
-          </Text>
-        }
-        contentContainerStyle={layout.gutter}
-      />
+      <ListBody>
+        <PagedList
+          list={blocked}
+          keyExtractor={uid => uid}
+          renderItem={({ item: uid }) => (
+            <View style={styles.row}>
+              <UserRow uid={uid}>
+                <UnblockButton key={uid} uid={uid} />
+              </UserRow>
+            </View>
+          )}
+          empty={<Message icon={Ban} text={t('safety.blocked.empty')} />}
+          end={
+            <Text variant="note" style={styles.row}>
+              {t('safety.blocked.note')}
+            </Text>
+          }
+          contentContainerStyle={layout.gutter}
+        />
+      </ListBody>
     </Screen>
   );
 }

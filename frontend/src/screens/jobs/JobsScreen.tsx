@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { GenreFilter } from '../../shared/components/GenreFilter';
 import { IconButton } from '../../shared/components/IconButton';
 import { PagedList } from '../../shared/components/PagedList';
-import { Screen } from '../../shared/components/Screen';
+import { ListBody, Screen } from '../../shared/components/Screen';
 import { TopBar } from '../../shared/components/TopBar';
 import { useAppNavigation } from '../../shared/hooks/useAppNavigation';
 import { layout } from '../../shared/theme/layout';
@@ -35,15 +35,17 @@ export function JobsScreen() {
           onPress={() => navigation.navigate('JobForm')}
         />
       </TopBar>
-      <GenreFilter genre={genre} onChange={setGenre} />
-      <PagedList
-        list={jobs}
-        topKey={genre}
-        keyExtractor={job => job.id}
-        renderItem={({ item }) => <JobCard job={item} />}
-        empty={<NoJobs text={t(genre ? 'jobs.emptyGenre' : 'jobs.empty')} />}
-        contentContainerStyle={layout.gutter}
-      />
+      <ListBody>
+        <GenreFilter genre={genre} onChange={setGenre} />
+        <PagedList
+          list={jobs}
+          topKey={genre}
+          keyExtractor={job => job.id}
+          renderItem={({ item }) => <JobCard job={item} />}
+          empty={<NoJobs text={t(genre ? 'jobs.emptyGenre' : 'jobs.empty')} />}
+          contentContainerStyle={layout.gutter}
+        />
+      </ListBody>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { Guarded } from '../../shared/components/Guarded';
 import { Message } from '../../shared/components/Message';
 import { Pending } from '../../shared/components/Pending';
 import { PillBar } from '../../shared/components/PillBar';
+import { ListBody } from '../../shared/components/Screen';
 import { CaseActions } from './components/CaseActions';
 import { CaseHistory } from './components/CaseHistory';
 import { CaseReports } from './components/CaseReports';
@@ -42,24 +43,26 @@ function CasePanes({ reported }: { reported: CaseFile }) {
   const [copy, setCopy] = useState(reported.copy);
   return (
     <>
-      <PillBar
-        values={PANES}
-        chosen={pane}
-        labelOf={value => t(`moderation.panes.${value}`, { total: reported.reportCount })}
-        onChange={setPane}
-      />
-      {pane === 'content' && <ReportedContent reported={reported} copy={copy} />}
-      {pane === 'reports' && (
-        <CaseReports
-          caseId={reported.id}
-          shownCopy={copy}
-          onShowCopy={other => {
-            setCopy(other);
-            setPane('content');
-          }}
+      <ListBody>
+        <PillBar
+          values={PANES}
+          chosen={pane}
+          labelOf={value => t(`moderation.panes.${value}`, { total: reported.reportCount })}
+          onChange={setPane}
         />
-      )}
-      {pane === 'history' && <CaseHistory caseId={reported.id} />}
+        {pane === 'content' && <ReportedContent reported={reported} copy={copy} />}
+        {pane === 'reports' && (
+          <CaseReports
+            caseId={reported.id}
+            shownCopy={copy}
+            onShowCopy={other => {
+              setCopy(other);
+              setPane('content');
+            }}
+          />
+        )}
+        {pane === 'history' && <CaseHistory caseId={reported.id} />}
+      </ListBody>
       <CaseActions reported={reported} />
     </>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Message } from '../../shared/components/Message';
 import { PagedList } from '../../shared/components/PagedList';
 import { PillBar } from '../../shared/components/PillBar';
+import { ListBody } from '../../shared/components/Screen';
 import { layout } from '../../shared/theme/layout';
 import { CaseRow } from './components/CaseRow';
 import { ModeratorsOnly } from './components/ModeratorsOnly';
@@ -24,7 +25,7 @@ function Queue() {
   const [status, setStatus] = useState<ReportStatus>('open');
   const cases = useCases(status);
   return (
-    <>
+    <ListBody>
       <PillBar
         values={REPORT_STATUSES}
         chosen={status}
@@ -39,6 +40,6 @@ function Queue() {
         empty={<Message icon={ShieldCheck} text={t(`moderation.empty.${status}`)} />}
         contentContainerStyle={layout.gutter}
       />
-    </>
+    </ListBody>
   );
 }

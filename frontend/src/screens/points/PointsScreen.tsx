@@ -5,7 +5,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Message } from '../../shared/components/Message';
 import { PagedList } from '../../shared/components/PagedList';
 import { Pending } from '../../shared/components/Pending';
-import { Screen } from '../../shared/components/Screen';
+import { ListBody, Screen } from '../../shared/components/Screen';
 import { Text } from '../../shared/components/Text';
 import { TopBar } from '../../shared/components/TopBar';
 import { space } from '../../shared/theme';
@@ -26,7 +26,7 @@ export function PointsScreen({ route, navigation }: ScreenProps<'Points'>) {
     <Screen>
       <TopBar title={t('points.title')} onBack={navigation.goBack} />
       {account.data ? (
-        <View style={[layout.fill, layout.column]}>
+        <ListBody>
           <PagedList
             list={history}
             keyExtractor={entry => entry.id}
@@ -46,7 +46,7 @@ export function PointsScreen({ route, navigation }: ScreenProps<'Points'>) {
             empty={<Message icon={ReceiptText} text={t('points.history.empty')} />}
             contentContainerStyle={layout.gutter}
           />
-        </View>
+        </ListBody>
       ) : (
         <Pending query={account} />
       )}

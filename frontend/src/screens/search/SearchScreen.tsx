@@ -2,13 +2,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import SearchIcon from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../shared/components/Button';
 import { Message } from '../../shared/components/Message';
-import { Pill } from '../../shared/components/Pill';
+import { PillBar } from '../../shared/components/PillBar';
 import { Screen, ScrollBody } from '../../shared/components/Screen';
-import { layout } from '../../shared/theme/layout';
 import { FoundCreators, FoundWorks } from './components/Results';
 import { SearchBar } from './components/SearchBar';
 import { SCOPES } from './SearchTransform';
@@ -25,16 +23,12 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
   return (
     <Screen>
       <SearchBar typed={typed} onType={type} onBack={navigation.goBack} />
-      <View role="radiogroup" style={[layout.row, layout.gutter]}>
-        {SCOPES.map(choice => (
-          <Pill
-            key={choice}
-            label={t(`search.${choice}.name`)}
-            isChosen={choice === scope}
-            onPress={() => setScope(choice)}
-          />
-        ))}
-      </View>
+      <PillBar
+        values={SCOPES}
+        chosen={scope}
+        labelOf={choice => t(`search.${choice}.name`)}
+        onChange={setScope}
+      />
       {search ? (
         <Results
           search={search}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import { Message } from '../../shared/components/Message';
 import { PagedList } from '../../shared/components/PagedList';
-import { Screen } from '../../shared/components/Screen';
+import { ListBody, Screen } from '../../shared/components/Screen';
 import { TopBar } from '../../shared/components/TopBar';
 import { layout } from '../../shared/theme/layout';
 import { UnlockRow } from './components/UnlockRow';
@@ -15,13 +15,15 @@ export function UnlockedWorksScreen({ navigation }: ScreenProps<'UnlockedWorks'>
   return (
     <Screen>
       <TopBar title={t('points.unlocked.title')} onBack={navigation.goBack} />
-      <PagedList
-        list={unlocks}
-        keyExtractor={unlock => unlock.workId}
-        renderItem={({ item }) => <UnlockRow unlock={item} />}
-        empty={<Message icon={LockOpen} text={t('points.unlocked.empty')} />}
-        contentContainerStyle={layout.gutter}
-      />
+      <ListBody>
+        <PagedList
+          list={unlocks}
+          keyExtractor={unlock => unlock.workId}
+          renderItem={({ item }) => <UnlockRow unlock={item} />}
+          empty={<Message icon={LockOpen} text={t('points.unlocked.empty')} />}
+          contentContainerStyle={layout.gutter}
+        />
+      </ListBody>
     </Screen>
   );
 }

@@ -1,15 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space, type ColorName } from '../theme';
+import { colors, radius, type ColorName } from '../theme';
+import { layout } from '../theme/layout';
 import { Text } from './Text';
 
 interface Props {
   label: string;
   color?: ColorName;
+  /** In a tight row its neighbours are cut instead. */
+  staysWhole?: boolean;
 }
 
-export function Badge({ label, color }: Props) {
+export function Badge({ label, color, staysWhole = false }: Props) {
   return (
-    <View style={styles.badge}>
+    <View style={[styles.badge, !staysWhole && layout.shrink]}>
       <Text variant="tag" color={color} numberOfLines={1}>
         {label}
       </Text>
@@ -19,8 +22,7 @@ export function Badge({ label, color }: Props) {
 
 const styles = StyleSheet.create({
   badge: {
-    flexShrink: 1,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: 6,
     paddingVertical: 2,
     borderRadius: radius.tag,
     backgroundColor: colors.inset,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../theme';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, sizes, space } from '../theme';
 import { layout } from '../theme/layout';
 import { Text } from './Text';
 
@@ -14,11 +15,13 @@ interface Props {
 
 /** Open for as long as it is mounted. */
 export function Dialog({ title, onClose, actions, children }: Props) {
+  // Above a keyboard, a tall dialog would reach under the status bar.
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[layout.centered, styles.scrim]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={styles.dialog}>
+        <View style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}>
           <Text role="heading" variant="title" numberOfLines={3}>
             {title}
           </Text>
@@ -35,11 +38,12 @@ export function Dialog({ title, onClose, actions, children }: Props) {
 const styles = StyleSheet.create({
   scrim: { flex: 1, paddingHorizontal: space.lg, backgroundColor: colors.scrim },
   dialog: {
+    flexShrink: 1,
     width: '100%',
-    maxWidth: 420,
+    maxWidth: sizes.dialog,
     maxHeight: '85%',
     gap: space.lg,
-    padding: space.xl,
+    padding: space.lg + space.xs,
     borderRadius: radius.dialog,
     backgroundColor: colors.card,
   },

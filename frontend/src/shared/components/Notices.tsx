@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { colors, radius, sizes, space } from '../theme';
 import { Text } from './Text';
 
@@ -12,6 +13,7 @@ export function Notices() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
+  const isMotionReduced = useReducedMotion();
   const banner = useRef<FlashMessage>(null);
 
   useEffect(() => {
@@ -25,10 +27,11 @@ export function Notices() {
   const clearOfBars = { top: insets.top + sizes.topBar, bottom: insets.bottom + sizes.tabBar };
   return (
     <View style={[styles.layer, clearOfBars]}>
-      <FlashMessage position="top" MessageComponent={Notice} />
+      <FlashMessage position="top" animated={!isMotionReduced} MessageComponent={Notice} />
       <FlashMessage
         ref={banner}
         position="bottom"
+        animated={!isMotionReduced}
         autoHide={false}
         canRegisterAsDefault={false}
         MessageComponent={Notice}

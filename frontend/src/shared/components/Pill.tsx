@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: radius.pill,
     borderWidth: 1,
-    borderColor: colors.inset,
+    borderColor: colors.outline,
     backgroundColor: colors.card,
   },
   chosen: { borderColor: colors.accentFill, backgroundColor: colors.accentFill },

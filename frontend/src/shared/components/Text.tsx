@@ -7,9 +7,13 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
+/** Keeps a lone word or kana off the last line, on Android and on iOS. */
+const EVEN_LINES: TextProps = { textBreakStrategy: 'balanced', lineBreakStrategyIOS: 'push-out' };
+
 export function Text({ variant = 'body', color, centered, style, ...props }: Props) {
   return (
     <NativeText
+      {...(centered && EVEN_LINES)}
       {...props}
       style={[
         styles[variant],

@@ -14,6 +14,9 @@ interface Props {
   children?: ReactNode;
 }
 
+/** The title has one line, of which the largest system text would leave a few letters. */
+const MAX_TITLE_SCALE = 1.4;
+
 export function TopBar({ title, onBack, children }: Props) {
   const { t } = useTranslation();
   return (
@@ -21,7 +24,12 @@ export function TopBar({ title, onBack, children }: Props) {
       {onBack && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack} />}
       <View style={[styles.title, !onBack && styles.titleAtEdge]}>
         {title ? (
-          <Text role="heading" variant={onBack ? 'title' : 'pageTitle'} numberOfLines={1}>
+          <Text
+            role="heading"
+            variant={onBack ? 'title' : 'pageTitle'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
             {title}
           </Text>
         ) : null}

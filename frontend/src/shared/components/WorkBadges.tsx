@@ -11,10 +11,10 @@ export function WorkBadges({ work }: { work: Work }) {
     <View style={styles.badges}>
       <Badge label={t(`genres.${work.genre}`)} />
       {work.status !== 'published' && (
-        <Badge color="error" label={t(`work.status.${work.status}`)} />
+        <Badge staysWhole color="error" label={t(`work.status.${work.status}`)} />
       )}
       {work.status === 'published' && work.pointPrice > 0 && (
-        <Badge color="points" label={t('common.points', { value: work.pointPrice })} />
+        <Badge staysWhole color="points" label={t('common.points', { value: work.pointPrice })} />
       )}
     </View>
   );

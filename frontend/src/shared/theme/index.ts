@@ -39,6 +39,7 @@ export const sizes = {
   smallIcon: 18,
   topBar: 56,
   tabBar: 60,
+  dialog: 420,
   /** Forms and running text stop growing here on a tablet. */
   column: 640,
 } as const;

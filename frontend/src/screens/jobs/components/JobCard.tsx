@@ -17,7 +17,7 @@ interface Props {
 export function JobCard({ job, children }: Props) {
   const navigation = useAppNavigation();
   return (
-    <View testID="job-card" style={[layout.column, styles.card]}>
+    <View testID="job-card" style={styles.card}>
       <Touchable
         role="link"
         label={job.title}

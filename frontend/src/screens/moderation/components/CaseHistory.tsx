@@ -16,7 +16,7 @@ export function CaseHistory({ caseId }: { caseId: string }) {
       list={log}
       keyExtractor={entry => entry.id}
       renderItem={({ item: { action, moderatorId, createdAt } }) => (
-        <Entry>
+        <Entry tabIndex={0}>
           <Text variant="strong">{t(`moderation.actions.${action}.done`)}</Text>
           <Byline uid={moderatorId} atMs={createdAt} />
         </Entry>

@@ -26,7 +26,7 @@ export function CaseReports({ caseId, shownCopy, onShowCopy }: Props) {
       list={reports}
       keyExtractor={report => report.id}
       renderItem={({ item: { reason, note, copy, reporterId, createdAt } }) => (
-        <Entry>
+        <Entry tabIndex={0}>
           <Text variant="strong">{t(`safety.reasons.${reason}`)}</Text>
           {note ? <Text>{note}</Text> : null}
           <Byline uid={reporterId} atMs={createdAt} />

@@ -1,11 +1,9 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, radius, space } from '../../../shared/theme';
-import { layout } from '../../../shared/theme/layout';
 
 /** The panel of one case, report or decision in a list. */
-export function Entry({ children }: { children: ReactNode }) {
-  return <View style={[layout.column, styles.entry]}>{children}</View>;
+export function Entry(props: Pick<ViewProps, 'children' | 'tabIndex'>) {
+  return <View {...props} style={styles.entry} />;
 }
 
 const styles = StyleSheet.create({

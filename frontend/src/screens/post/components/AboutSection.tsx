@@ -40,11 +40,13 @@ export function AboutSection() {
           hint={t('post.about.tagsHint', { max: LIMITS.tags })}
           autoCapitalize="none"
         />
-        <View style={layout.wrap}>
-          {tags.map(tag => (
-            <Badge key={tag} color="accentText" label={`#${tag}`} />
-          ))}
-        </View>
+        {tags.length > 0 && (
+          <View style={layout.wrap}>
+            {tags.map(tag => (
+              <Badge key={tag} color="accentText" label={`#${tag}`} />
+            ))}
+          </View>
+        )}
       </View>
       <SwitchRow
         label={t('work.sensitive')}

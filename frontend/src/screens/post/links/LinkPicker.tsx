@@ -10,7 +10,7 @@ import { Input } from '../../../shared/components/Input';
 import { Message } from '../../../shared/components/Message';
 import { PagedList } from '../../../shared/components/PagedList';
 import { Pill } from '../../../shared/components/Pill';
-import { Screen } from '../../../shared/components/Screen';
+import { ListBody, Screen } from '../../../shared/components/Screen';
 import { TopBar } from '../../../shared/components/TopBar';
 import { WorkRow } from '../../../shared/components/WorkRow';
 import { useSession } from '../../../shared/hooks/useSession';
@@ -51,46 +51,48 @@ export function LinkPicker({ workId, kind, linkedIds, onPick, onClose }: Props) 
       <SafeAreaProvider>
         <Screen>
           <TopBar title={title} onBack={onClose} />
-          <View style={[layout.gutter, layout.stack]}>
-            <Input
-              label={t('post.links.find')}
-              placeholder={t('post.links.find')}
-              value={typed}
-              onChangeText={setTyped}
-              autoCapitalize="none"
-              enterKeyHint="search"
+          <ListBody>
+            <View style={[layout.gutter, layout.stack]}>
+              <Input
+                label={t('post.links.find')}
+                placeholder={t('post.links.find')}
+                value={typed}
+                onChangeText={setTyped}
+                autoCapitalize="none"
+                enterKeyHint="search"
+              />
+              {isRelated && typed === '' && (
+                <View role="radiogroup" style={layout.row}>
+                  {SHELVES.map(each => (
+                    <Pill
+                      key={each}
+                      label={t(`post.links.shelves.${each}`)}
+                      isChosen={each === shelf}
+                      onPress={() => setShelf(each)}
+                    />
+                  ))}
+                </View>
+              )}
+              <FailureText error={check.error} />
+            </View>
+            <PagedList
+              list={candidates}
+              keyExtractor={work => work.id}
+              renderItem={({ item }) => (
+                <WorkRow
+                  work={item}
+                  onPress={() => check.mutate(item, { onSuccess: () => onPick(item) })}
+                />
+              )}
+              empty={
+                <Message
+                  icon={SearchX}
+                  text={t(isRelated ? 'post.links.noneFound' : 'post.links.noOwnFound')}
+                />
+              }
+              contentContainerStyle={layout.gutter}
             />
-            {isRelated && typed === '' && (
-              <View role="radiogroup" style={layout.row}>
-                {SHELVES.map(each => (
-                  <Pill
-                    key={each}
-                    label={t(`post.links.shelves.${each}`)}
-                    isChosen={each === shelf}
-                    onPress={() => setShelf(each)}
-                  />
-                ))}
-              </View>
-            )}
-            <FailureText error={check.error} />
-          </View>
-          <PagedList
-            list={candidates}
-            keyExtractor={work => work.id}
-            renderItem={({ item }) => (
-              <WorkRow
-                work={item}
-                onPress={() => check.mutate(item, { onSuccess: () => onPick(item) })}
-              />
-            )}
-            empty={
-              <Message
-                icon={SearchX}
-                text={t(isRelated ? 'post.links.noneFound' : 'post.links.noOwnFound')}
-              />
-            }
-            contentContainerStyle={layout.gutter}
-          />
+          </ListBody>
         </Screen>
       </SafeAreaProvider>
     </Modal>

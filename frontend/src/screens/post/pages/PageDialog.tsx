@@ -45,8 +45,17 @@ export function PageDialog({ pages, index, onIndexChange }: Props) {
     <Dialog
       title={nameOf(page, index)}
       onClose={close}
-      actions={
-        <>
+      actions={<Button label={t('common.done')} onPress={close} />}
+    >
+      <View style={layout.row}>
+        <PagePicture page={page} style={styles.picture} />
+        <View style={[layout.fill, layout.stack]}>
+          <Button
+            variant="outlined"
+            label={t('post.pages.replace')}
+            onPress={() => pages.replace(page)}
+            disabled={pages.picking.isPending}
+          />
           <Button
             variant="plain"
             label={t('post.pages.remove')}
@@ -56,17 +65,8 @@ export function PageDialog({ pages, index, onIndexChange }: Props) {
             }}
             disabled={pages.picking.isPending}
           />
-          <Button
-            variant="outlined"
-            label={t('post.pages.replace')}
-            onPress={() => pages.replace(page)}
-            disabled={pages.picking.isPending}
-          />
-          <Button label={t('common.done')} onPress={close} />
-        </>
-      }
-    >
-      <PagePicture page={page} style={styles.picture} />
+        </View>
+      </View>
       <PickFailures pages={pages} />
       <View style={layout.row}>
         {moves.map(({ name, icon, to }) => (
@@ -101,7 +101,7 @@ export function PageDialog({ pages, index, onIndexChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  picture: { height: 220 },
+  picture: { flex: 1, aspectRatio: 3 / 4 },
   move: { flex: 1, borderRadius: radius.card, backgroundColor: colors.inset },
   alt: { minHeight: 66 },
 });

@@ -1,3 +1,4 @@
+import { compact, uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
@@ -9,6 +10,7 @@ import { Text } from '../../../shared/components/Text';
 import { useSettled } from '../../../shared/hooks/useSettled';
 import { colors } from '../../../shared/theme';
 import { layout } from '../../../shared/theme/layout';
+import type { FailureReason } from '../../../shared/transforms/failure';
 import type { DraftPage } from '../drafts/draft';
 import { PageTile, TileGrid } from '../pages/PageTile';
 import { usePageName } from '../pages/usePageName';
@@ -29,6 +31,9 @@ export function PublishProgress({ publishing, pages, onRetry }: Props) {
   const { status, error, isPublic, stop } = publishing;
   const sent = pages.filter(page => status[page.id]?.fraction === 1).length;
   const isStalled = useSettled(status, STALLED_AFTER_MS) === status;
+  const causes = uniq(compact(pages.map(page => status[page.id]?.failure)));
+  const namesFailedBy = (cause: FailureReason) =>
+    pages.flatMap((page, index) => (status[page.id]?.failure === cause ? nameOf(page, index) : []));
   const outcome = isPublic ? 'post.progress.linksFailed' : 'post.progress.failed';
 
   return (
@@ -64,16 +69,11 @@ export function PublishProgress({ publishing, pages, onRetry }: Props) {
         )}
       </TileGrid>
       <View style={layout.stack}>
-        {pages.map((page, index) => {
-          const failure = status[page.id]?.failure;
-          return (
-            failure && (
-              <ErrorText key={page.id}>
-                {`${nameOf(page, index)}: ${t(`failures.${failure}`)}`}
-              </ErrorText>
-            )
-          );
-        })}
+        {causes.map(cause => (
+          <ErrorText
+            key={cause}
+          >{`${namesFailedBy(cause).join(', ')}: ${t(`failures.${cause}`)}`}</ErrorText>
+        ))}
       </View>
     </ScrollBody>
   );

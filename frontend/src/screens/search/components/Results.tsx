@@ -4,7 +4,6 @@ import { PagedList } from '../../../shared/components/PagedList';
 import { UserRow } from '../../../shared/components/UserRow';
 import { WorkGrid } from '../../../shared/components/WorkGrid';
 import { space } from '../../../shared/theme';
-import { layout } from '../../../shared/theme/layout';
 import type { Search } from '../SearchTransform';
 import { useFoundCreators, useFoundWorks } from '../useSearch';
 
@@ -24,7 +23,7 @@ export function FoundCreators({ search, empty }: Props) {
       topKey={search.text}
       keyExtractor={uid => uid}
       renderItem={({ item }) => (
-        <View style={[layout.column, styles.row]}>
+        <View style={styles.row}>
           <UserRow uid={item} />
         </View>
       )}
