@@ -34,7 +34,8 @@ const PROPORTIONAL_SIZES: [RegExp, number][] = [
   [/^[\u200B-\u200F\u2060\uFEFF]/, 0],
   [/^[ ijl.,:;'!|]/, 0.31],
   [/^[frtI()[\]"/-]/, 0.41],
-  [/^[mwMW@%&]/, 0.95],
+  [/^[mMW]/, 1.06],
+  [/^[w@%&]/, 0.95],
   [/^[a-z\d?ß-ÿ｡-ﾟ]/, 0.58],
 ];
 const OTHER_PROPORTIONAL_SIZE = 0.72;
