@@ -16,6 +16,9 @@ export function runScript(main: () => Promise<unknown>): void {
 /** Runs a command in view, and tells whether it succeeded. */
 export async function succeeds(command: string, args: string[]): Promise<boolean> {
   const child = spawn(command, args, { stdio: 'inherit' });
+  const endChild = () => child.kill();
+  process.on('exit', endChild);
   await once(child, 'exit');
+  process.off('exit', endChild);
   return child.exitCode === 0;
 }
