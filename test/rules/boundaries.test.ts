@@ -5,7 +5,17 @@ import { MAX_CHUNK_UNITS } from '@meguri/domain/text/chunks';
 import { profileFieldsSchema } from '@meguri/domain/user';
 import { altTextSchema } from '@meguri/domain/workContent';
 import { doc, writeBatch } from 'firebase/firestore';
-import { aJob, aPage, aProfile, aRendition, blobOf, isAllowed, now, openWorld, writeAll } from './world';
+import {
+  aJob,
+  aPage,
+  aProfile,
+  aRendition,
+  blobOf,
+  isAllowed,
+  now,
+  openWorld,
+  writeAll,
+} from './world';
 
 let world;
 beforeAll(async () => {
@@ -28,7 +38,10 @@ const profile = fields => ({
 const job = fields => ({ 'jobRequests/new': { ...aJob('new', 'owner'), ...fields } });
 const message = fields => ({
   'jobRequests/open/threads/replier/messages/new': {
-    id: 'new', senderId: 'owner', text: 'Hello', createdAt: now,
+    id: 'new',
+    senderId: 'owner',
+    text: 'Hello',
+    createdAt: now,
     ...fields,
   },
 });
@@ -62,7 +75,10 @@ const BOUNDARIES = [
     'handle',
     profileFields.handle,
     profile,
-    { accepted: ['abc', '__x__', 'a'.repeat(20)], refused: ['ab', 'a'.repeat(21), 'a-b', 'ゆきこ'] },
+    {
+      accepted: ['abc', '__x__', 'a'.repeat(20)],
+      refused: ['ab', 'a'.repeat(21), 'a-b', 'ゆきこ'],
+    },
   ],
   ['alt', altTextSchema, page, optional(LIMITS.altText)],
   ['title', jobFields.title, job, required(LIMITS.title)],
