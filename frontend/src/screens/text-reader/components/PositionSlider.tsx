@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReaderSlider } from '../../../shared/components/reader/ReaderSlider';
 import { percentAt, type Book } from '../BookTransform';
@@ -10,9 +9,7 @@ interface Props {
   onChoose: (position: number) => void;
 }
 
-// Memoised: in a browser, the slider misplaces its track if it renders while being measured.
-export const PositionSlider = memo(function PositionSliderContent(props: Props) {
-  const { book, position, isMirrored, onChoose } = props;
+export function PositionSlider({ book, position, isMirrored, onChoose }: Props) {
   const { t } = useTranslation();
   return (
     <ReaderSlider
@@ -24,4 +21,4 @@ export const PositionSlider = memo(function PositionSliderContent(props: Props) 
       onChange={percent => onChoose(Math.round((book.length * percent) / 100))}
     />
   );
-});
+}

@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { clamp } from 'es-toolkit';
-import { useState } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../../theme';
 import { layout } from '../../theme/layout';
@@ -23,8 +23,14 @@ const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function ReaderSlider({ label, value, max, describe, isMirrored, onChange }: Props) {
   const [dragged, setDragged] = useState<number | null>(null);
-  // The slider's own `inverted` does not mirror its drawing on every platform.
-  const mirror = (position: number) => (isMirrored ? max - position : position);
+  const latestOnChange = useRef(onChange);
+  useLayoutEffect(() => {
+    latestOnChange.current = onChange;
+  });
+  const release = useCallback((chosen: number) => {
+    setDragged(null);
+    latestOnChange.current(chosen);
+  }, []);
 
   return (
     <View
@@ -51,26 +57,40 @@ export function ReaderSlider({ label, value, max, describe, isMirrored, onChange
         </Text>
       </View>
       <View aria-hidden testID="slider-track" style={layout.fill}>
-        <Slider
-          tapToSeek
-          step={1}
-          maximumValue={Math.max(max, 1)}
-          disabled={max === 0}
-          value={mirror(value)}
-          onValueChange={position => setDragged(mirror(position))}
-          onSlidingComplete={position => {
-            setDragged(null);
-            onChange(mirror(position));
-          }}
-          thumbTintColor={colors.accent}
-          minimumTrackTintColor={isMirrored ? colors.outline : colors.accent}
-          maximumTrackTintColor={isMirrored ? colors.accent : colors.outline}
-          style={styles.track}
+        <Track
+          value={value}
+          max={max}
+          isMirrored={isMirrored}
+          onDrag={setDragged}
+          onChange={release}
         />
       </View>
     </View>
   );
 }
+
+type TrackProps = Omit<Props, 'label' | 'describe'> & { onDrag: (value: number) => void };
+
+// Memoised: in a browser, the slider misplaces its track if it renders while being measured.
+const Track = memo(function TrackContent({ value, max, isMirrored, onDrag, onChange }: TrackProps) {
+  // The slider's own `inverted` does not mirror its drawing on every platform.
+  const mirror = (position: number) => (isMirrored ? max - position : position);
+  return (
+    <Slider
+      tapToSeek
+      step={1}
+      maximumValue={Math.max(max, 1)}
+      disabled={max === 0}
+      value={mirror(value)}
+      onValueChange={position => onDrag(mirror(position))}
+      onSlidingComplete={position => onChange(mirror(position))}
+      thumbTintColor={colors.accent}
+      minimumTrackTintColor={isMirrored ? colors.outline : colors.accent}
+      maximumTrackTintColor={isMirrored ? colors.accent : colors.outline}
+      style={styles.track}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   counter: { fontVariant: ['tabular-nums'] },
