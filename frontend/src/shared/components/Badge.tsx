@@ -13,7 +13,7 @@ interface Props {
 export function Badge({ label, color, staysWhole = false }: Props) {
   return (
     <View style={[styles.badge, !staysWhole && layout.shrink]}>
-      <Text variant="tag" color={color} numberOfLines={1}>
+      <Text variant="tag" color={color} centered numberOfLines={1}>
         {label}
       </Text>
     </View>
