@@ -31,7 +31,6 @@ textarea {
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
-  content-visibility: hidden;
 }
 
 /* The screen guard: see screenGuard.ts. */

@@ -113,6 +113,7 @@ test('feed: liking card 35 from its detail returns to the same place, heart fill
 
   await link(page, title).click();
   await page.getByRole('checkbox', { name: 'Like', exact: true }).click();
+  expect(await page.getByTestId('work-card').count()).toBeLessThan(20);
   await button(page, 'Back').click();
 
   await expect(page.getByRole('checkbox', { name: `Like ${title}`, exact: true })).toBeChecked();
