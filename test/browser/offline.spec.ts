@@ -90,7 +90,8 @@ test('the next person on a device sees no paid page, like, draft or history of t
   page,
 }) => {
   const [first, second] = [await addUser(), await addUser()];
-  const work = await addWork(await addUser(), { pointPrice: 10, body: 'Free opening\nPaid end' });
+  const body = 'An opening that anyone may read\nPaid end';
+  const work = await addWork(await addUser(), { pointPrice: 10, body });
   await db.doc(paths.unlock(first.uid, work.id)).set({ userId: first.uid, workId: work.id });
   await signIn(page, first);
   await heart(page, work.title).click();

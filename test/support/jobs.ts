@@ -42,7 +42,8 @@ export function addMessages(job, creator, lines) {
   return setAll(
     lines.map(([sender, text], index) => {
       const { id, path } = messages.doc();
-      const createdAt = new Timestamp(seconds, nanoseconds + index * 1000);
+      const later = nanoseconds + index * 1000;
+      const createdAt = new Timestamp(seconds + Math.floor(later / 1e9), later % 1e9);
       return [path, { id, senderId: sender.uid, text, createdAt }];
     }),
   );
