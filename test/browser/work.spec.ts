@@ -27,6 +27,20 @@ test('acceptance 4: Download appears only where it is allowed', async ({ page })
   await expectAccessible(page);
 });
 
+test('detail: an unreadable update crashes nothing, and the next one shows', async ({ page }) => {
+  const work = await addWork(await addUser());
+  const retitle = title => db.doc(paths.work(work.id)).update({ title });
+  await signIn(page, await addUser(), `/works/${work.id}`);
+  await expect(heading(page, work.title)).toBeVisible();
+
+  const logged = page.waitForEvent('console', message => message.text().includes('title'));
+  await retitle(5);
+  await logged;
+  await retitle('Mended');
+
+  await expect(heading(page, 'Mended')).toBeVisible();
+});
+
 test('download: the scope shows first, names are safe, and a failure shows as one', async ({
   page,
 }) => {

@@ -13,6 +13,8 @@ import {
   Timestamp,
   type DocumentSnapshot,
   type Query,
+  type QuerySnapshot,
+  type SnapshotMetadata,
   type Transaction,
 } from 'firebase/firestore';
 import { z } from 'zod';
@@ -99,36 +101,43 @@ export function nullOnceRefused<T>({ onChange, onError }: Watcher<T | null>): Wa
 
 const FROM_SERVER_TOO = { includeMetadataChanges: true };
 
+/** Passes on only what the server said. Thrown inside a listener, an error would end the app. */
+function toObserver<Snapshot extends { metadata: SnapshotMetadata }, T>(
+  { onChange, onError }: Watcher<T>,
+  parse: (snapshot: Snapshot) => T,
+) {
+  return {
+    error: onError,
+    next(snapshot: Snapshot): void {
+      try {
+        if (!snapshot.metadata.fromCache) {
+          onChange(parse(snapshot));
+        }
+      } catch (error) {
+        onError(error);
+      }
+    },
+  };
+}
+
 /** Reports what the server says, now and on each change. Returns the way to stop. */
 export function watchDocument<T>(
   { db }: Session,
   path: string,
   schema: z.ZodType<T>,
-  { onChange, onError }: Watcher<T | null>,
+  watcher: Watcher<T | null>,
 ): () => void {
-  return onSnapshot(doc(db, path), FROM_SERVER_TOO, {
-    next: snapshot => {
-      if (!snapshot.metadata.fromCache) {
-        onChange(parseDocument(snapshot, schema));
-      }
-    },
-    error: onError,
-  });
+  const parse = (snapshot: DocumentSnapshot) => parseDocument(snapshot, schema);
+  return onSnapshot(doc(db, path), FROM_SERVER_TOO, toObserver(watcher, parse));
 }
 
 export function watchAll<T>(
   matching: Query,
   schema: z.ZodType<T>,
-  { onChange, onError }: Watcher<T[]>,
+  watcher: Watcher<T[]>,
 ): () => void {
-  return onSnapshot(matching, FROM_SERVER_TOO, {
-    next: ({ metadata, docs }) => {
-      if (!metadata.fromCache) {
-        onChange(docs.map(snapshot => schema.parse(snapshot.data())));
-      }
-    },
-    error: onError,
-  });
+  const parse = ({ docs }: QuerySnapshot) => docs.map(snapshot => schema.parse(snapshot.data()));
+  return onSnapshot(matching, FROM_SERVER_TOO, toObserver(watcher, parse));
 }
 
 /** Writes go in a transaction, which fails without a server. A plain write would land later. */
