@@ -1,6 +1,6 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { TagFeedScreen } from '../screens/feed/TagFeedScreen';
 import { CrashGuard } from '../shared/components/CrashGuard';
 import { useSession } from '../shared/hooks/useSession';
@@ -32,7 +32,7 @@ interface ScreenLayoutProps {
 function guardScreen({ children, navigation }: ScreenLayoutProps) {
   return (
     <CrashGuard onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
-      <Suspense>{children}</Suspense>
+      {children}
     </CrashGuard>
   );
 }

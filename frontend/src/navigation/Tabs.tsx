@@ -10,18 +10,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HomeScreen } from '../screens/feed/HomeScreen';
-import { JobsScreen } from '../screens/jobs/JobsScreen';
-import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { usePush } from '../screens/notifications/usePush';
 import { useUnreadBadge } from '../screens/notifications/useUnreadBadge';
 import { usePurchaseUpdates } from '../screens/points/usePurchaseUpdates';
-import { OwnProfileScreen } from '../screens/profile/OwnProfileScreen';
 import { CrashGuard } from '../shared/components/CrashGuard';
 import { useForgetBlocked } from '../shared/hooks/useBlock';
 import { colors, sizes } from '../shared/theme';
+import { later } from './later';
 import type { ScreenProps, TabParams } from './routes';
 
 const Tab = createBottomTabNavigator<TabParams>();
+
+const JobsScreen = later(all => all.JobsScreen);
+const NotificationsScreen = later(all => all.NotificationsScreen);
+const OwnProfileScreen = later(all => all.OwnProfileScreen);
 
 function tabIcon(Icon: LucideIcon) {
   return ({ color }: { color: string }) => <Icon size={sizes.icon} color={color} />;

@@ -1,5 +1,5 @@
 import { once } from 'es-toolkit';
-import { use, type ComponentType } from 'react';
+import { Suspense, use, type ComponentType } from 'react';
 import type * as LaterScreens from './laterScreens';
 
 const PRELOAD_AFTER_MS = 1_000;
@@ -17,8 +17,13 @@ export function preloadLaterScreens(): () => void {
 export function later<Props extends object>(
   pick: (screens: typeof LaterScreens) => ComponentType<Props>,
 ): ComponentType<Props> {
-  return function LaterScreen(props) {
+  function Loaded(props: Props) {
     const Screen = pick(loaded ?? use(load()));
     return <Screen {...props} />;
-  };
+  }
+  return props => (
+    <Suspense>
+      <Loaded {...props} />
+    </Suspense>
+  );
 }

@@ -27,7 +27,7 @@ export function WorkDetail({ work }: { work: Work }) {
   const navigation = useAppNavigation();
   const access = useAccess(work);
   const [page, setPage] = useState(0);
-  // The rows at the foot ask the server for more, which must not hold up the work's first paint.
+  // The work and its title are painted first, and what surrounds them a frame later.
   const isPainted = useDeferredValue(true, false);
   useRecordView(work.id);
 
@@ -37,7 +37,9 @@ export function WorkDetail({ work }: { work: Work }) {
   return (
     <Screen>
       <TopBar onBack={navigation.goBack}>
-        <WorkActions work={work} isOpen={isOpen} page={Math.min(page, work.length - 1)} />
+        {isPainted && (
+          <WorkActions work={work} isOpen={isOpen} page={Math.min(page, work.length - 1)} />
+        )}
       </TopBar>
       <ScrollView>
         <WorkContent work={work} isOpen={isOpen} onPageChange={setPage} />

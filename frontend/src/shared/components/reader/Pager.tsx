@@ -1,5 +1,5 @@
 import { clamp, range } from 'es-toolkit';
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useScrollPosition } from '../../hooks/useScrollPosition';
 
@@ -24,6 +24,8 @@ export function Pager({
   isLocked = false,
   renderPage,
 }: Props) {
+  // The page that was turned to is painted before its further neighbour is mounted.
+  const settledIndex = useDeferredValue(index);
   const mirror = (slot: number) => (isMirrored ? count - 1 - slot : slot);
   const { scrollProps, noteScrolled, jump } = useScrollPosition('x', mirror(index) * width);
   useEffect(() => {
@@ -53,7 +55,7 @@ export function Pager({
     >
       {range(count).map(page => (
         <View key={page} style={[styles.page, { width }]}>
-          {Math.abs(page - index) <= 1 && renderPage(page)}
+          {(page === index || Math.abs(page - settledIndex) <= 1) && renderPage(page)}
         </View>
       ))}
     </ScrollView>
