@@ -90,13 +90,15 @@ test('feed: "Back to the previous set" undoes a shuffle', async ({ page }) => {
 test('feed: a tag opens a random feed within that tag', async ({ page }) => {
   const creator = await addUser();
   const work = await addWork(creator, { title: 'Cat', tags: ['ネコ'] });
-  await addWork(creator, { title: 'Kitten', tags: ['ねこ'] });
+  await addWork(creator, { title: 'Kitten', tags: ['ねこ'], genre: 'novel' });
   await addWork(creator, { title: 'Dog', tags: ['いぬ'] });
   await signIn(page, await addUser(), `/works/${work.id}`);
 
   await link(page, '#ネコ').click();
 
   await expect.poll(async () => (await cardTitles(page)).sort()).toEqual(['Cat', 'Kitten']);
+  await page.getByRole('radio', { name: 'Novel' }).click();
+  await expect.poll(() => cardTitles(page)).toEqual(['Kitten']);
 });
 
 test('feed: liking card 35 from its detail returns to the same place, heart filled', async ({
