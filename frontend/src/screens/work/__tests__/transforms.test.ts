@@ -1,4 +1,5 @@
-import { readingMinutes, toDownloads } from '../WorkTransform';
+import { toDownloads } from '../DownloadTransform';
+import { readingMinutes } from '../WorkTransform';
 
 const aPage = (order, fields) => ({
   order,
