@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { useReducedMotion } from '../hooks/useReducedMotion';
 import { colors, radius, sizes, space } from '../theme';
 import { Text } from './Text';
 
@@ -13,7 +12,6 @@ export function Notices() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
-  const isMotionReduced = useReducedMotion();
   const banner = useRef<FlashMessage>(null);
 
   useEffect(() => {
@@ -25,13 +23,14 @@ export function Notices() {
   }, [isOnline, t]);
 
   const clearOfBars = { top: insets.top + sizes.topBar, bottom: insets.bottom + sizes.tabBar };
+  // Not animated: the library drops a message that arrives while the last one is fading out.
   return (
     <View style={[styles.layer, clearOfBars]}>
-      <FlashMessage position="top" animated={!isMotionReduced} MessageComponent={Notice} />
+      <FlashMessage position="top" animated={false} MessageComponent={Notice} />
       <FlashMessage
         ref={banner}
         position="bottom"
-        animated={!isMotionReduced}
+        animated={false}
         autoHide={false}
         canRegisterAsDefault={false}
         MessageComponent={Notice}
