@@ -25,6 +25,16 @@ const common = {
 module.exports = {
   verbose: true,
   testTimeout: 60_000,
+  // Only what runs under Jest is counted: screens run in Chromium, and callables in the emulator.
+  collectCoverageFrom: [
+    'domain/**/*.ts',
+    'frontend/src/**/*Transform.ts',
+    'frontend/src/{native,shared/transforms,shared/components/prose}/**/*.{ts,tsx}',
+    '!**/__tests__/**',
+    '!**/*.d.ts',
+  ],
+  coverageReporters: ['text-summary'],
+  coverageThreshold: { global: { statements: 84, branches: 75, functions: 81, lines: 84 } },
   projects: [
     {
       ...common,

@@ -23,7 +23,7 @@ runScript(async () => {
   try {
     // One at a time: the tests share the emulators, and some need the database empty.
     const results = [
-      await succeeds('jest', ['--runInBand']),
+      await succeeds('jest', ['--runInBand', '--coverage']),
       await succeeds('playwright', ['test']),
       await hasEveryIndex(stack.ports),
     ];
