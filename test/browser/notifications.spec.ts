@@ -1,6 +1,6 @@
 import { paths } from '@meguri/domain/paths';
 import { range } from 'es-toolkit';
-import { addUser, addWork, db, eventually, storedIn } from '../support/backend';
+import { addUser, addWork, eventually, storedIn } from '../support/backend';
 import {
   button,
   cutOff,

@@ -17,7 +17,11 @@ const aPage = name => ({
 
 test('sorting reads numbers as numbers in any width, and leaves published pages in place', () => {
   const published = { id: 'published', picked: null };
-  const pages = [aPage('p10.png'), published, ...['ｐ３.png', 'P2.jpg', 'p1b.png', 'p1.png'].map(aPage)];
+  const pages = [
+    aPage('p10.png'),
+    published,
+    ...['ｐ３.png', 'P2.jpg', 'p1b.png', 'p1.png'].map(aPage),
+  ];
 
   expect(sortByName(pages).map(page => page.id)).toEqual([
     'p1.png',
