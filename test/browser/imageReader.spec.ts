@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import { addUser, addWork, storedIn } from '../support/backend';
 import { button, expect, expectAccessible, link, signIn, test, text } from '../support/browser';
+import { readDevice } from '../support/deviceStorage';
 import { doubleTap, drag, pinch, pointAt, slideTo, swipe, tap } from '../support/gestures';
 import { anImage } from '../support/images';
 import { colorAt, screenPixels } from '../support/pixels';
@@ -242,6 +243,10 @@ test('resume: the place outlasts a change of direction, of size, and a restart',
     await expect(page.getByRole('img', { name: 'Page 6 of' })).not.toBeInViewport({ timeout: 1 });
     await expect(text(page, 'The end')).toBeInViewport({ timeout: 1 });
   }).toPass({ intervals: [50] });
+  // A browser reports the end of a fling a moment after it shows.
+  const savedPlaces = async () =>
+    (await readDevice(page)).values[`users/${reader.uid}/imagePlaces`];
+  await expect.poll(savedPlaces).toContain('"page":0');
   await button(page, 'Close').click();
   await button(page, 'Read').tap();
   await expect(slider(page)).toHaveAttribute('aria-valuetext', '1 / 6');
