@@ -11,7 +11,9 @@ import type { UploadJournal } from './uploadJournal';
 import { planFiles, type PageStatus, type PlannedFile } from './UploadTransform';
 
 // Prepared files wait for only this many pages, however long the work is.
-const PAGES_IN_HAND = 6;
+const PAGES_IN_HAND = 8;
+// Encoding a page takes longer than sending it, and each one holds a decoded picture.
+const PREPARED_AT_ONCE = 3;
 const FILES_AT_ONCE = 4;
 const RETRIES = 2;
 const RETRY_PAUSE_MS = 400;
@@ -29,7 +31,7 @@ export async function uploadPages(
   { journal, signal, onStatus }: Upload,
 ): Promise<void> {
   const { imageEditor, localFiles } = session;
-  const preparing = pLimit(1);
+  const preparing = pLimit(PREPARED_AT_ONCE);
   const sending = pLimit(FILES_AT_ONCE);
 
   async function prepare(page: DraftPage, files: PlannedFile[]): Promise<ImageFile[]> {
