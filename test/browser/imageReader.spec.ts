@@ -246,7 +246,7 @@ test('resume: the place outlasts a change of direction, of size, and a restart',
   // A browser reports the end of a fling a moment after it shows.
   const savedPlaces = async () =>
     (await readDevice(page)).values[`users/${reader.uid}/imagePlaces`];
-  await expect.poll(savedPlaces).toContain('"page":0');
+  await expect.poll(savedPlaces).toContain('"page":6');
   await button(page, 'Close').click();
   await button(page, 'Read').tap();
   await expect(slider(page)).toHaveAttribute('aria-valuetext', '1 / 6');
