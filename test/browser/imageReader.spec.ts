@@ -3,7 +3,6 @@ import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import { addUser, addWork, storedIn } from '../support/backend';
 import { button, expect, expectAccessible, link, signIn, test, text } from '../support/browser';
-import { readDevice } from '../support/deviceStorage';
 import { doubleTap, drag, pinch, pointAt, slideTo, swipe, tap } from '../support/gestures';
 import { anImage } from '../support/images';
 import { colorAt, screenPixels } from '../support/pixels';
@@ -238,18 +237,24 @@ test('resume: the place outlasts a change of direction, of size, and a restart',
   await expect(direction(page, 'Strip')).toBeChecked();
   await expect.poll(scrolledPast).toBeCloseTo(place);
 
+  const closeAndExpectFreshStart = async () => {
+    await button(page, 'Close').click();
+    await button(page, 'Read').tap();
+    await expect(slider(page)).toHaveAttribute('aria-valuetext', '1 / 6');
+  };
   await expect(async () => {
     await swipe(page, 'up');
     await expect(page.getByRole('img', { name: 'Page 6 of' })).not.toBeInViewport({ timeout: 1 });
     await expect(text(page, 'The end')).toBeInViewport({ timeout: 1 });
   }).toPass({ intervals: [50] });
-  // A browser reports the end of a fling a moment after it shows.
-  const savedPlaces = async () =>
-    (await readDevice(page)).values[`users/${reader.uid}/imagePlaces`];
-  await expect.poll(savedPlaces).toContain('"page":6');
-  await button(page, 'Close').click();
-  await button(page, 'Read').tap();
-  await expect(slider(page)).toHaveAttribute('aria-valuetext', '1 / 6');
+  await closeAndExpectFreshStart();
+
+  // A finger may also stop short, with the foot of the last page still above the end.
+  await slideTo(page, 1);
+  await drag(page, pointAt(page, 0.5, 0.75), pointAt(page, 0.5, 0.15));
+  await expect(page.getByRole('img', { name: 'Page 6 of' })).toBeInViewport({ ratio: 0.1 });
+  await expect(button(page, 'Close')).toBeInViewport({ ratio: 1 });
+  await closeAndExpectFreshStart();
 });
 
 test("the detail paints the card's picture in its place, and transparency is never black", async ({

@@ -4,10 +4,11 @@ import type { ScreenProps } from '../../navigation/routes';
 import { ReaderGate, ReaderPending } from '../../shared/components/reader/ReaderGate';
 import { WithWork } from '../../shared/components/WithWork';
 import { useDeviceValue } from '../../shared/hooks/useDeviceValue';
+import { useFrame } from '../../shared/hooks/useFrame';
 import { useSession } from '../../shared/hooks/useSession';
 import { pagesQuery } from '../../shared/hooks/useWorkContent';
 import { PageReader } from './components/PageReader';
-import { BOOKMARKS } from './useBookmark';
+import { BOOKMARKS, findBookmark } from './useBookmark';
 
 export function ImageReaderScreen({ route: { params } }: ScreenProps<'ImageReader'>) {
   return (
@@ -24,10 +25,11 @@ export function ImageReaderScreen({ route: { params } }: ScreenProps<'ImageReade
 function Opening({ work, askedPage }: { work: Work; askedPage: number | undefined }) {
   const pages = useQuery(pagesQuery(useSession(), work));
   const bookmarks = useDeviceValue(BOOKMARKS);
+  const frame = useFrame();
 
   if (!pages.data || !bookmarks) {
     return <ReaderPending work={work} query={pages} />;
   }
-  const saved = bookmarks.find(bookmark => bookmark.workId === work.id);
+  const saved = findBookmark(bookmarks, { work, pages: pages.data, frame });
   return <PageReader work={work} pages={pages.data} saved={saved} askedPage={askedPage} />;
 }

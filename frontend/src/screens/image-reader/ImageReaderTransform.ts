@@ -5,6 +5,8 @@ import { clamp } from 'es-toolkit';
 const PRELOADED_FILES = 4;
 // A scroll view rounds the offset that it is sent to.
 const ROUNDING_PX = 1;
+// The end is a screen tall, with its panel in the middle.
+const END_PANEL_SCREENS = 0.5;
 
 /** What is at the top of the screen. The page after the last is the reader's end. */
 export interface Place {
@@ -85,6 +87,15 @@ export function startingPlace(
   const exists = (page = -1) => Number.isInteger(page) && page >= 0 && page < total;
   const page = [asked, saved?.page].find(exists) ?? 0;
   return { page, within: saved?.page === page ? saved.within : 0 };
+}
+
+/**
+ * A strip is finished once its end panel is in view. Its last pixel is no test of that: a finger
+ * stops anywhere, and the last report of a fling comes after the reader may have closed.
+ */
+export function settledPlace(strip: Column, place: Place, frame: Size): Place {
+  const rest = strip.height - offsetOf(strip, place);
+  return rest <= END_PANEL_SCREENS * frame.height ? placeAt(strip, strip.height) : place;
 }
 
 /** How far a column can scroll before its foot leaves the foot of the screen. */

@@ -6,6 +6,7 @@ import {
   offsetOf,
   placeAt,
   progressOf,
+  settledPlace,
   startingPlace,
   tilesOf,
   toColumn,
@@ -89,4 +90,14 @@ test.each([
   ]),
 ])('a work opens %s', (_, savedPage, asked, place) => {
   expect(startingPlace({ page: savedPage, within: 0.4 }, asked, 5)).toEqual(place);
+});
+
+test.each([
+  ['at the top of its last page', 0, { page: 1, within: 0 }],
+  ['with the end panel still below the screen', 0.3, { page: 1, within: 0.3 }],
+  ['in view of the end panel', 0.4, { page: 2, within: 0 }],
+  ['a few pixels short of its end', 0.99, { page: 2, within: 0 }],
+])('a strip left %s, at %d of that page, counts as at %j', (_, within, place) => {
+  const strip = toColumn(pagesOf([PAGE, PAGE]), FRAME.width);
+  expect(settledPlace(strip, { page: 1, within }, FRAME)).toEqual(place);
 });
