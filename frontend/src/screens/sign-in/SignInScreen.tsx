@@ -9,6 +9,7 @@ import { Logo } from '../../shared/components/Logo';
 import { Screen, ScrollBody } from '../../shared/components/Screen';
 import { Section } from '../../shared/components/Section';
 import { Text } from '../../shared/components/Text';
+import { useAndroidBack } from '../../shared/hooks/useAndroidBack';
 import type { Ports } from '../../shared/ports/Ports';
 import { layout } from '../../shared/theme/layout';
 import type { Mode } from './SignInTransform';
@@ -19,6 +20,7 @@ export function SignInScreen({ ports }: { ports: Ports }) {
   const { mode, attempt, form, submit, continueWith, switchTo } = useSignIn(ports);
   const isBusy = attempt.busy !== undefined;
   const otherModes: Mode[] = mode === 'signIn' ? ['signUp', 'reset'] : ['signIn'];
+  useAndroidBack(mode !== 'signIn' && !isBusy, () => switchTo('signIn'));
 
   return (
     <Screen>

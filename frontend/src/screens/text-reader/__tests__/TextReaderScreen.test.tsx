@@ -2,6 +2,7 @@ import { toOutline } from '@meguri/domain/text/outline';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { standInAndroidBack } from '../../../shared/hooks/__tests__/androidBack';
 import { renderSignedIn } from '../../../../../test/support/render';
 import { aWork } from '../../../../../test/support/workFields';
 import { workKeys } from '../../../shared/services/workCache';
@@ -11,8 +12,9 @@ const Stack = createNativeStackNavigator();
 
 jest.useFakeTimers();
 
-test('a screen reader hears one vertical page at a time, and can turn it', async () => {
-  const body = ['その人々《ひとびと》、12人。', '二枚目', '三枚目'].join('\n[newpage]\n');
+afterEach(() => jest.restoreAllMocks());
+
+function openVertical(body) {
   const work = aWork({ direction: 'vertical' });
   renderSignedIn(
     <GestureHandlerRootView>
@@ -33,9 +35,28 @@ test('a screen reader hears one vertical page at a time, and can turn it', async
       ],
     },
   );
+}
+
+test('a screen reader hears one vertical page at a time, and can turn it', async () => {
+  openVertical(['その人々《ひとびと》、12人。', '二枚目', '三枚目'].join('\n[newpage]\n'));
   expect(await screen.findByRole('article')).toHaveAccessibleName('その人々、12人。');
 
   fireEvent.press(screen.getByRole('button', { name: 'Next page' }));
 
   expect(await screen.findByRole('article')).toHaveAccessibleName('二枚目');
 });
+
+test.each(['Appearance', 'Contents'])(
+  "Android's Back closes %s, and only then leaves",
+  async name => {
+    const pressBack = standInAndroidBack();
+    openVertical('[chapter:一]\n海が見えた。');
+    fireEvent.press(await screen.findByRole('button', { name }));
+    expect(screen.queryByRole('slider', { name: 'Position' })).toBeNull();
+
+    expect(pressBack()).toBe('handled');
+
+    expect(screen.getByRole('slider', { name: 'Position' })).toBeOnTheScreen();
+    expect(pressBack()).toBe('left');
+  },
+);

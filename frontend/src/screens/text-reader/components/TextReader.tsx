@@ -10,6 +10,7 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { useType } from '../../../shared/components/prose/type';
 import { ProgressLine } from '../../../shared/components/reader/ProgressLine';
 import { ReaderChrome } from '../../../shared/components/reader/ReaderChrome';
+import { useAndroidBack } from '../../../shared/hooks/useAndroidBack';
 import { useFrame } from '../../../shared/hooks/useFrame';
 import { layout } from '../../../shared/theme/layout';
 import { papers } from '../../../shared/theme/papers';
@@ -38,6 +39,7 @@ export function TextReader({ work, opening, appearance }: Props) {
   const { position, setPosition, direction, setDirection } = useBookmark(work, opening);
   const [panel, setPanel] = useState<Panel | null>('slider');
   const [jumps, setJumps] = useState(0);
+  useAndroidBack(isFocused && panel !== null && panel !== 'slider', () => setPanel('slider'));
 
   const paper = papers[appearance.paper];
   const type = useType({ ...appearance, leading: LEADINGS[appearance.spacing], color: paper.ink });
