@@ -2,7 +2,18 @@ import { paths } from '@meguri/domain/paths';
 import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import { addUser, addWork, filesOf, readBlob, stored, storedIn } from '../support/backend';
-import { button, expect, expectAccessible, field, signIn, test, text } from '../support/browser';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  link,
+  signIn,
+  tab,
+  test,
+  text,
+} from '../support/browser';
+import { readDevice } from '../support/deviceStorage';
 import { anImage, colorAt, isNear } from '../support/images';
 import {
   aFile,
@@ -66,6 +77,53 @@ test('pages: one tap sorts by name, hands move the rest, and only a failed page 
   expect(await orderOf(work)).toEqual([1, 2, 10, 7]);
   expect((await pagesOf(work)).map(each => each.alt)).toEqual(['', '', '', 'The last page']);
   expect(filesOf(creator)).toEqual(await namedFilesOf(work));
+});
+
+/** Stalls the keeping of picked files, and gives the way to let it go on. */
+async function stallKeeping(page) {
+  const stall = await page.evaluateHandle(() => {
+    const { put } = window.Cache.prototype;
+    const { promise, resolve } = Promise.withResolvers();
+    window.Cache.prototype.put = function (...given) {
+      return promise.then(() => put.apply(this, given));
+    };
+    return { end: resolve };
+  });
+  return () => stall.evaluate(({ end }) => end());
+}
+
+test('pages: Back asks while picked images are being added, and leaving keeps no stray file', async ({
+  page,
+}) => {
+  const question = text(page, 'Still adding your files');
+  await signIn(page, await addUser(), '/post');
+  let goOn = await stallKeeping(page);
+  await fillPost(page, {
+    genre: 'manga',
+    title: 'Pages',
+    files: await Promise.all([1, 2].map(numbered)),
+  });
+  await field(page, 'Genre').selectOption('novel');
+  await button(page, 'Back').click();
+  await expect(question).toBeVisible();
+  await goOn();
+  await expect(question).toBeHidden();
+  await field(page, 'Genre').selectOption('manga');
+  await expect(button(page, 'Page 2 · p2.png')).toBeVisible();
+  const { files } = await readDevice(page);
+
+  goOn = await stallKeeping(page);
+  await pick(page, 'Add images', await Promise.all([3, 4].map(numbered)));
+  await button(page, 'Back').click();
+  await button(page, 'Leave anyway').click();
+  await expect(field(page, 'Title')).toBeHidden();
+  await goOn();
+
+  await tab(page, 'Profile').click();
+  await button(page, 'Drafts').click();
+  await link(page, 'Pages').click();
+  await expect(page.getByRole('button', { name: /^Page \d/ })).toHaveCount(2);
+  await expect.poll(async () => (await readDevice(page)).files).toEqual(files);
 });
 
 test('upload: 50 pages, a third failing and a reload at page 31, end as one whole work', async ({

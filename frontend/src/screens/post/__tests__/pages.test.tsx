@@ -5,6 +5,7 @@ import { renderSignedIn } from '../../../../../test/support/render';
 import { Failure } from '../../../shared/transforms/failure';
 import { PagesField } from '../pages/PagesField';
 import { sortByName } from '../pages/PageTransform';
+import { usePages } from '../pages/usePages';
 import { uploadPages } from '../publishing/UploadService';
 
 const SIZE = { width: 800, height: 1200 };
@@ -36,10 +37,11 @@ test('sorting reads numbers as numbers in any width, and leaves published pages 
 test('denied photo access is asked for only on picking, and leads to the settings', async () => {
   const pickImages = jest.fn().mockRejectedValue(new Failure('photoAccessDenied'));
   const openSettings = jest.fn().mockResolvedValue();
+  const Pages = () => <PagesField pages={usePages('draft')} limit={10} />;
   function Form() {
     return (
       <FormProvider {...useForm({ defaultValues: { pages: [] } })}>
-        <PagesField draftId="draft" limit={10} />
+        <Pages />
       </FormProvider>
     );
   }

@@ -8,7 +8,9 @@ import { Section } from '../../../shared/components/Section';
 import { Text } from '../../../shared/components/Text';
 import type { Draft, DraftValues } from '../drafts/draft';
 import { PagesField } from '../pages/PagesField';
+import { usePages } from '../pages/usePages';
 import { BodyField } from '../text/BodyField';
+import { AddingGuard } from './AddingGuard';
 
 /** Changing the genre loses nothing: the draft keeps its pages and its text side by side. */
 export function ContentSection({ draft }: { draft: Draft }) {
@@ -16,6 +18,8 @@ export function ContentSection({ draft }: { draft: Draft }) {
   const { control } = useFormContext<DraftValues>();
   const { value: genre, onChange: chooseGenre } = useController({ control, name: 'genre' }).field;
   const direction = useController({ control, name: 'direction' }).field;
+  // Held here, so that adding goes on through a change of genre.
+  const pages = usePages(draft.id);
 
   return (
     <Section heading={t('post.headings.work')}>
@@ -26,11 +30,7 @@ export function ContentSection({ draft }: { draft: Draft }) {
       ) : (
         <GenrePicker genre={genre} onChange={chooseGenre} />
       )}
-      {isTextGenre(genre) ? (
-        <BodyField />
-      ) : (
-        <PagesField draftId={draft.id} limit={maxPagesOf(genre)} />
-      )}
+      {isTextGenre(genre) ? <BodyField /> : <PagesField pages={pages} limit={maxPagesOf(genre)} />}
       {directionsOf(genre).length > 1 && (
         <Choices
           label={t('post.direction')}
@@ -40,6 +40,7 @@ export function ContentSection({ draft }: { draft: Draft }) {
           onChange={direction.onChange}
         />
       )}
+      <AddingGuard isAdding={pages.picking.isPending} />
     </Section>
   );
 }

@@ -20,8 +20,12 @@ export function draftKey({ uid }: Session, draftId: string, name: string): strin
   return userKey(uid, `drafts/${draftId}/${name}`);
 }
 
-export function draftFolder({ uid }: Session, draftId: string): string {
+function draftFolder({ uid }: Session, draftId: string): string {
   return `${uid}/drafts/${draftId}`;
+}
+
+export function pageFolder(session: Session, draftId: string, pageId: string): string {
+  return `${draftFolder(session, draftId)}/${pageId}`;
 }
 
 // Android cannot read back a value over 2 MB, and a keystroke should not write a whole novel.
@@ -73,7 +77,7 @@ async function writeChanges(
   const droppedParts = range(body.length, before?.body.length ?? 0);
   await removeStored(droppedParts.map(index => partKey(session, id, index)));
   for (const page of differenceBy(before?.pages ?? [], values.pages, each => each.id)) {
-    await session.localFiles.removeKept(`${draftFolder(session, id)}/${page.id}`);
+    await session.localFiles.removeKept(pageFolder(session, id, page.id));
   }
 }
 

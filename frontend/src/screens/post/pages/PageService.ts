@@ -7,7 +7,7 @@ import { newBlobPath, newId } from '../../../shared/services/ids';
 import { inspectImage } from '../../../shared/services/imageService';
 import { Failure } from '../../../shared/transforms/failure';
 import type { DraftPage } from '../drafts/draft';
-import { draftFolder } from '../drafts/DraftService';
+import { pageFolder } from '../drafts/DraftService';
 import { planPreview } from './PageTransform';
 
 /** Checks a picked file and keeps it with the draft. Throws a Failure that says what is wrong. */
@@ -22,7 +22,7 @@ export async function admitPage(
   const id = newId(session);
 
   const keep = async ({ uri, mimeType }: ImageFile, name: string) => {
-    const path = `${draftFolder(session, draftId)}/${id}/${mimeType.replace('image/', `${name}.`)}`;
+    const path = `${pageFolder(session, draftId, id)}/${mimeType.replace('image/', `${name}.`)}`;
     await localFiles.keep(uri, path);
     return path;
   };

@@ -13,17 +13,16 @@ import { PageDialog } from './PageDialog';
 import { PageTile, TileGrid } from './PageTile';
 import { PickFailures } from './PickFailures';
 import { usePageName } from './usePageName';
-import { usePages } from './usePages';
+import type { PageList } from './usePages';
 
 interface Props {
-  draftId: string;
+  pages: PageList;
   limit: number;
 }
 
-export function PagesField({ draftId, limit }: Props) {
+export function PagesField({ pages, limit }: Props) {
   const { t } = useTranslation();
   const { mediaStore } = useSession();
-  const pages = usePages(draftId);
   const nameOf = usePageName();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   const count = pages.list.length;

@@ -1,12 +1,13 @@
 import { LIMITS } from '@meguri/domain/limits';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useSession } from '../../../shared/hooks/useSession';
 import type { PickedFile } from '../../../shared/ports/files';
 import { logFailure } from '../../../shared/services/notices';
 import { Failure, reasonOf, type FailureReason } from '../../../shared/transforms/failure';
 import type { DraftPage, DraftValues } from '../drafts/draft';
+import { pageFolder } from '../drafts/DraftService';
 import { admitPage } from './PageService';
 import { movePage, sortByName } from './PageTransform';
 
@@ -27,6 +28,13 @@ export function usePages(draftId: string) {
   const { control, getValues } = useFormContext<DraftValues>();
   const { field, fieldState } = useController({ control, name: 'pages' });
   const [refused, setRefused] = useState<RefusedFile[]>([]);
+  const isOpen = useRef(true);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
 
   const change = (edit: (pages: DraftPage[]) => DraftPage[]) =>
     field.onChange(edit(getValues('pages')));
@@ -40,7 +48,9 @@ export function usePages(draftId: string) {
         throw new Failure('imageCount');
       }
       const page = await admitPage(session, draftId, file);
-      if (replaces) {
+      if (!isOpen.current) {
+        await session.localFiles.removeKept(pageFolder(session, draftId, page.id));
+      } else if (replaces) {
         swap(replaces.id, { ...page, alt: replaces.alt });
       } else {
         change(pages => [...pages, page]);
@@ -49,7 +59,6 @@ export function usePages(draftId: string) {
       logFailure(error);
       setRefused(others => [...others, { name: file.name, reason: reasonOf(error) }]);
     }
-    await session.localFiles.discard(file.uri);
   }
 
   const picking = useMutation({
@@ -59,7 +68,10 @@ export function usePages(draftId: string) {
       setRefused([]);
       // One at a time, so that memory holds one decoded picture.
       for (const file of await session.filePicker.pickImages(limit)) {
-        await admit(file, replaces);
+        if (isOpen.current) {
+          await admit(file, replaces);
+        }
+        await session.localFiles.discard(file.uri);
       }
     },
   });

@@ -7,6 +7,7 @@ import { Dialog } from '../../../shared/components/Dialog';
 import { FailureText } from '../../../shared/components/ErrorText';
 import { Text } from '../../../shared/components/Text';
 import { useSession } from '../../../shared/hooks/useSession';
+import { AddingGuard } from '../components/AddingGuard';
 import { appendText } from './BodyTransform';
 import { pickText } from './ImportService';
 
@@ -47,6 +48,7 @@ export function ImportButton({ body, onImport }: Props) {
         isBusy={file.isPending}
       />
       <FailureText error={file.error} />
+      <AddingGuard isAdding={file.isPending} />
       {imported && hasText ? (
         <Dialog
           title={t('post.text.import')}

@@ -11,6 +11,14 @@ export const post = {
     en: 'A published work keeps its genre.',
     ja: '公開後はジャンルを変更できません。',
   },
+  adding: {
+    title: { en: 'Still adding your files', ja: 'ファイルを追加しています' },
+    message: {
+      en: 'If you leave now, those not yet added are left out of the draft.',
+      ja: 'いま戻ると、追加が終わっていないファイルは下書きに保存されません。',
+    },
+    leave: { en: 'Leave anyway', ja: 'このまま戻る' },
+  },
   direction: { en: 'Reading direction', ja: '読む方向' },
   headings: {
     work: { en: 'Work', ja: '作品' },
