@@ -19,6 +19,14 @@ export const socialSignIn: SocialSignIn = {
     const key = `stand-in-${provider}-account`;
     const sub = localStorage.getItem(key) ?? crypto.randomUUID();
     localStorage.setItem(key, sub);
-    return { idToken: JSON.stringify({ sub, email: `${sub}@${provider}.example` }) };
+    // The emulator revokes nothing, so the browser forgets its account.
+    const forget = () => {
+      localStorage.removeItem(key);
+      return Promise.resolve();
+    };
+    return {
+      idToken: JSON.stringify({ sub, email: `${sub}@${provider}.example` }),
+      revokeGrant: provider === 'apple' ? forget : undefined,
+    };
   },
 };

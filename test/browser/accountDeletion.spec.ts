@@ -103,8 +103,16 @@ for (const provider of ['Google', 'Apple']) {
     await expect(field(page, 'Password')).toBeHidden();
     await button(page, `Continue with ${provider}`).click();
     await button(page, 'Continue').click();
+    const hasGrant = () =>
+      page.evaluate(
+        key => key in window.localStorage,
+        `stand-in-${provider.toLowerCase()}-account`,
+      );
+    await expect(button(page, 'Delete')).toBeVisible();
+    expect(await hasGrant()).toBe(true);
     await confirm(page);
 
     expect(await storedIn(paths.users)).toEqual([]);
+    expect(await hasGrant()).toBe(provider !== 'Apple');
   });
 }

@@ -2,7 +2,8 @@ import { appleAuth } from '@invertase/react-native-apple-authentication';
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { compact } from 'es-toolkit';
 import { Platform } from 'react-native';
-import type { SocialSignIn } from '../shared/ports/device';
+import type { SocialSignIn, SocialToken } from '../shared/ports/device';
+import { appleGrantRevoker } from './appleGrant';
 import { unlessCancelled } from './nativeError';
 
 interface GoogleClients {
@@ -31,7 +32,7 @@ async function askGoogle(clients: GoogleClients) {
   return { idToken: required(data.idToken) };
 }
 
-async function askApple() {
+async function askApple(): Promise<SocialToken | null> {
   // The library draws the nonce, sends Apple its hash, and gives it back raw, as Firebase wants it.
   const answer = await unlessCancelled(
     appleAuth.Error.CANCELED,
@@ -40,7 +41,16 @@ async function askApple() {
       requestedScopes: [appleAuth.Scope.EMAIL],
     }),
   );
-  return answer && { idToken: required(answer.identityToken), rawNonce: answer.nonce };
+  if (!answer) {
+    return null;
+  }
+  const idToken = required(answer.identityToken);
+  const code = answer.authorizationCode;
+  return {
+    idToken,
+    rawNonce: answer.nonce,
+    revokeGrant: code ? appleGrantRevoker(idToken, code) : undefined,
+  };
 }
 
 function required(idToken: string | null): string {

@@ -69,3 +69,39 @@ test('tells a cancelled Apple sign-in from a failed one', async () => {
   expect(await getToken('apple')).toBeNull();
   await expect(getToken('apple')).rejects.toThrow('1004');
 });
+
+describe("revoking Apple's grant", () => {
+  const FIREBASE = { apiKey: 'key', idToken: 'firebase token' };
+
+  async function revokeAnswering(response, bundleId = 'app.meguri') {
+    const claims = Buffer.from(JSON.stringify({ aud: bundleId, sub: '???>>>' }));
+    appleAuth.performRequest.mockResolvedValue({
+      identityToken: `header.${claims.toString('base64url')}.signature`,
+      authorizationCode: 'code',
+    });
+    jest.spyOn(globalThis, 'fetch').mockResolvedValue(response);
+    await (await getToken('apple')).revokeGrant(FIREBASE);
+  }
+
+  test.each(['app.a', 'app.ab', 'app.abc'])('sends the code as that of %s', async bundleId => {
+    await revokeAnswering(new Response('{}'), bundleId);
+
+    const [[url, { method, headers, body }]] = fetch.mock.calls;
+    expect(`${method} ${url}`).toBe(
+      'POST https://identitytoolkit.googleapis.com/v2/accounts:revokeToken?key=key',
+    );
+    expect(headers['X-Ios-Bundle-Identifier']).toBe(bundleId);
+    expect(JSON.parse(body)).toEqual({
+      providerId: 'apple.com',
+      tokenType: 'CODE',
+      token: 'code',
+      idToken: 'firebase token',
+    });
+  });
+
+  test("fails with Firebase's reason", async () => {
+    const refusal = new Response('INVALID_IDP_RESPONSE', { status: 400 });
+
+    await expect(revokeAnswering(refusal)).rejects.toThrow('INVALID_IDP_RESPONSE');
+  });
+});

@@ -10,7 +10,7 @@ import { useDeleteAccount } from './useDeleteAccount';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
   const { t } = useTranslation();
-  const { ways, proof, deletion, isProven, cancel } = useDeleteAccount();
+  const { ways, proof, deletion, proven, cancel } = useDeleteAccount();
   return (
     <Screen>
       <TopBar title={t('settings.deleteAccount')} onBack={navigation.goBack} />
@@ -18,12 +18,12 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         <Consequences />
         {ways.data ? <ProofForm {...ways.data} proof={proof} /> : <Pending query={ways} />}
       </ScrollBody>
-      {isProven && (
+      {proven && (
         <ConfirmDialog
           title={t('safety.deletion.confirm.title')}
           message={t('safety.deletion.confirm.message')}
           confirmLabel={t('safety.deletion.confirm.button')}
-          onConfirm={deletion.mutate}
+          onConfirm={() => deletion.mutate(proven)}
           onClose={cancel}
           isBusy={deletion.isPending}
           error={deletion.error}

@@ -11,10 +11,17 @@ import {
   leaveDevice,
   signInAgain,
   type Proof,
+  type Proven,
 } from './DeleteAccountService';
 
-function sayGoodbye(session: Session): Promise<void> {
-  return leaveDevice(session).then(() => showNotice(i18n.t('safety.deletion.done')), showFailure);
+function sayGoodbye(session: Session, isAppleGrantLeft = false): Promise<void> {
+  return leaveDevice(session).then(
+    () =>
+      isAppleGrantLeft
+        ? showNotice(i18n.t('safety.deletion.appleGrantLeft'), 'danger')
+        : showNotice(i18n.t('safety.deletion.done')),
+    showFailure,
+  );
 }
 
 export function useDeleteAccount() {
@@ -32,15 +39,15 @@ export function useDeleteAccount() {
   });
   const deletion = useMutation({
     meta: { showsOwnFailure: true },
-    mutationFn: () => deleteAccount(session),
-    onSuccess: () => sayGoodbye(session),
+    mutationFn: (proven: Proven) => deleteAccount(session, proven),
+    onSuccess: ({ isAppleGrantLeft }) => sayGoodbye(session, isAppleGrantLeft),
   });
 
   function cancel(): void {
     proof.reset();
     deletion.reset();
   }
-  return { ways, proof, deletion, isProven: proof.data === true, cancel };
+  return { ways, proof, deletion, proven: proof.data, cancel };
 }
 
 /** Finishes here a deletion whose answer was lost, or that was made on another device. */

@@ -24,9 +24,9 @@ export async function submitCredentials({ auth }: Ports, mode: Mode, given: Cred
 }
 
 export async function signInWithProvider(ports: Ports, provider: SocialProvider): Promise<void> {
-  const credential = await askSocialCredential(ports, provider);
-  if (credential) {
-    await withinDeadline(signInWithCredential(ports.auth, credential));
+  const given = await askSocialCredential(ports, provider);
+  if (given) {
+    await withinDeadline(signInWithCredential(ports.auth, given.credential));
   }
 }
 

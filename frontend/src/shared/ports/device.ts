@@ -19,10 +19,20 @@ export type DatePicker = ComponentType<DatePickerProps>;
 
 export type SocialProvider = 'google' | 'apple';
 
+/** Ends the provider's grant to the app. It needs the Firebase account, so it precedes deletion. */
+export type RevokeGrant = (firebase: { apiKey: string; idToken: string }) => Promise<void>;
+
+export interface SocialToken {
+  idToken: string;
+  rawNonce?: string;
+  /** Given where the provider demands it, as Apple does. It works for a few minutes. */
+  revokeGrant?: RevokeGrant;
+}
+
 export interface SocialSignIn {
   providers: SocialProvider[];
   /** Null if the person cancels. */
-  getToken: (provider: SocialProvider) => Promise<{ idToken: string; rawNonce?: string } | null>;
+  getToken: (provider: SocialProvider) => Promise<SocialToken | null>;
 }
 
 export interface ScreenGuard {

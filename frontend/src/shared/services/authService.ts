@@ -7,7 +7,7 @@ import {
   type AuthCredential,
 } from 'firebase/auth';
 import { z } from 'zod';
-import type { SocialProvider } from '../ports/device';
+import type { RevokeGrant, SocialProvider } from '../ports/device';
 import type { GetIdToken } from '../ports/MediaStore';
 import type { Ports } from '../ports/Ports';
 import { Failure } from '../transforms/failure';
@@ -45,14 +45,17 @@ export function idTokenOf(auth: Auth): GetIdToken {
 export async function askSocialCredential(
   { socialSignIn }: Ports,
   provider: SocialProvider,
-): Promise<AuthCredential | null> {
+): Promise<{ credential: AuthCredential; revokeGrant?: RevokeGrant } | null> {
   const token = await socialSignIn.getToken(provider);
   if (!token) {
     return null;
   }
-  return provider === 'google'
-    ? GoogleAuthProvider.credential(token.idToken)
-    : new OAuthProvider('apple.com').credential(token);
+  const { idToken, rawNonce, revokeGrant } = token;
+  const credential =
+    provider === 'google'
+      ? GoogleAuthProvider.credential(idToken)
+      : new OAuthProvider('apple.com').credential({ idToken, rawNonce });
+  return { credential, revokeGrant };
 }
 
 export function signOut({ auth }: Ports): Promise<void> {

@@ -11,12 +11,12 @@ import { Section } from '../../../shared/components/Section';
 import { Text } from '../../../shared/components/Text';
 import type { SocialProvider } from '../../../shared/ports/device';
 import { reasonOf } from '../../../shared/transforms/failure';
-import type { Proof } from '../DeleteAccountService';
+import type { Proof, Proven } from '../DeleteAccountService';
 
 interface Props {
   hasPassword: boolean;
   providers: SocialProvider[];
-  proof: UseMutationResult<boolean, Error, Proof>;
+  proof: UseMutationResult<Proven | null, Error, Proof>;
 }
 
 const passwordSchema = z.object({ password: z.string().min(1, problem('required')) });

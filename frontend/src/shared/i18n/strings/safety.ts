@@ -120,5 +120,9 @@ export const safety = {
       en: 'Your account was deleted. Thank you for using Meguri.',
       ja: 'アカウントを削除しました。ご利用ありがとうございました。',
     },
+    appleGrantLeft: {
+      en: 'Your account was deleted. Please also remove Meguri under Sign in with Apple in your Apple Account.',
+      ja: 'アカウントを削除しました。Apple Accountの「Appleでサインイン」からも、Meguriを削除してください。',
+    },
   },
 } as const;
