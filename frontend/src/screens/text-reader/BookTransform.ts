@@ -1,6 +1,5 @@
-import { countCharacters } from '@meguri/domain/text/characters';
 import type { Outline } from '@meguri/domain/text/outline';
-import { minBy, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { MAX_PARAGRAPH_UNITS } from '../../shared/components/prose/layout/rows';
 
 // A position counts the visible characters before a place, so size and direction do not move it.
@@ -52,19 +51,4 @@ export function indexAt(items: { start: number }[], position: number): number {
 /** Only the very end is 100. */
 export function percentAt({ length }: Book, position: number): number {
   return position >= length ? 100 : Math.min(99, Math.round((100 * position) / length));
-}
-
-/** The position of the occurrence of `quote` that is nearest to where it used to be. */
-export function findQuote(
-  { text, start }: { text: string; start: number },
-  { quote, position }: { quote: string; position: number },
-): number | undefined {
-  const gaps = quote === '' ? [] : text.split(quote).slice(0, -1);
-  const quoteLength = countCharacters(quote);
-  let end = start;
-  const found = gaps.map(gap => {
-    end += countCharacters(gap) + quoteLength;
-    return end - quoteLength;
-  });
-  return minBy(found, candidate => Math.abs(candidate - position));
 }

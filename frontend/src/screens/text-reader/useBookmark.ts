@@ -9,8 +9,12 @@ import { useSaveBookmark } from '../../shared/hooks/useSaveBookmark';
 import { useSession } from '../../shared/hooks/useSession';
 import { chunkQuery } from '../../shared/hooks/useWorkContent';
 import { chunkAt, chunksNear, type Book } from './BookTransform';
-
-const QUOTE_CHARACTERS = 24;
+import {
+  LANDMARK_CHARACTERS,
+  landmarkSchema,
+  toLandmark,
+  type Landmark,
+} from './LandmarkTransform';
 
 const bookmarkSchema = z.object({
   workId: z.string(),
@@ -18,17 +22,23 @@ const bookmarkSchema = z.object({
   position: z.int(),
   /** The chunks to ask for without waiting for the outline. */
   chunks: z.array(z.int()),
-  /** The words at the position, by which it is found again after an edit. */
-  quote: z.string(),
+  /** By this the position is found again after an edit. */
+  landmark: landmarkSchema,
   /** Null follows the creator's choice. */
   direction: z.enum(TEXT_DIRECTIONS).nullable(),
 });
 export type Bookmark = z.infer<typeof bookmarkSchema>;
 
+/** The first release stored the words themselves. */
+const quotingBookmarkSchema = bookmarkSchema
+  .omit({ landmark: true })
+  .extend({ quote: z.string() })
+  .transform(({ quote, ...rest }) => ({ ...rest, landmark: toLandmark(Array.from(quote)) }));
+
 /** Where texts were left on this device, latest first. */
 export const BOOKMARKS: DeviceValue<Bookmark[]> = {
   name: 'textPlaces',
-  schema: z.array(bookmarkSchema),
+  schema: z.array(bookmarkSchema.or(quotingBookmarkSchema)),
   initial: [],
 };
 
@@ -46,11 +56,11 @@ export function useBookmark(work: Work, opening: Opening) {
 
   // A work that was finished starts afresh.
   const kept = position < book.length ? position : 0;
-  const quote = useQuote(work, book, kept);
+  const landmark = useLandmark(work, book, kept);
   const bookmark = useMemo(() => {
     const chunks = chunksNear(book, kept);
-    return { workId, revision, position: kept, chunks, quote, direction: chosen };
-  }, [book, chosen, kept, quote, revision, workId]);
+    return { workId, revision, position: kept, chunks, landmark, direction: chosen };
+  }, [book, chosen, kept, landmark, revision, workId]);
   useSaveBookmark(BOOKMARKS, bookmark);
 
   const direction = chosen ?? (work.direction === 'vertical' ? 'vertical' : 'horizontal');
@@ -59,13 +69,16 @@ export function useBookmark(work: Work, opening: Opening) {
 
 const toCharacters = (source: string) => Array.from(visibleText(source));
 
-function useQuote(work: Work, book: Book, position: number): string {
+function useLandmark(work: Work, book: Book, position: number): Landmark {
   const chunk = chunkAt(book, position);
-  const { data: characters = [] } = useQuery({
+  const { data: characters } = useQuery({
     ...chunkQuery(useSession(), work, chunk),
     select: toCharacters,
     enabled: false,
   });
   const offset = position - (book.chunkStarts[chunk] ?? 0);
-  return characters.slice(offset, offset + QUOTE_CHARACTERS).join('');
+  return useMemo(
+    () => toLandmark(characters?.slice(offset, offset + LANDMARK_CHARACTERS) ?? []),
+    [characters, offset],
+  );
 }

@@ -4,7 +4,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSession } from '../../shared/hooks/useSession';
 import { outlineQuery } from '../../shared/hooks/useWorkContent';
-import { chunksNear, findQuote, toBook } from './BookTransform';
+import { chunksNear, toBook } from './BookTransform';
+import { findLandmark } from './LandmarkTransform';
 import type { Bookmark, Opening } from './useBookmark';
 import { useChunks } from './useChunks';
 
@@ -34,7 +35,7 @@ export function useOpening(work: Work, saved: Bookmark | undefined): Opening | U
     }
     const text = chunks.map(chunk => visibleText(chunk.data ?? '')).join('');
     const start = book.chunkStarts[Math.min(...orders)] ?? 0;
-    position = findQuote({ text, start }, saved) ?? Math.min(position, book.length - 1);
+    position = findLandmark({ text, start }, saved) ?? Math.min(position, book.length - 1);
   }
   const found = { book, position, direction: saved?.direction ?? null };
   setOpening(found);

@@ -1,8 +1,12 @@
 import { toOutline } from '@meguri/domain/text/outline';
 import fc from 'fast-check';
+import firstRelease from '../../../../../test/fixtures/firstRelease.json';
+import textLandmarks from '../../../../../test/fixtures/textLandmarks.json';
 import { setColumns } from '../../../shared/components/prose/layout/columns';
-import { chunksNear, findQuote, percentAt, toBook } from '../BookTransform';
+import { chunksNear, percentAt, toBook } from '../BookTransform';
+import { findLandmark, toLandmark } from '../LandmarkTransform';
 import { openAt, paginate } from '../PageTransform';
+import { BOOKMARKS } from '../useBookmark';
 
 fc.configureGlobal({ seed: 20270107, numRuns: 200 });
 
@@ -103,5 +107,21 @@ test.each([
   ['鳥だ', 100, undefined],
   ['', 100, undefined],
 ])('the quote %j, last seen at %i, is found at %s', (quote, position, found) => {
-  expect(findQuote({ text: '𠮷猫だ。犬と猫だ', start: 100 }, { quote, position })).toBe(found);
+  const landmark = toLandmark(Array.from(quote));
+  expect(findLandmark({ text: '𠮷猫だ。犬と猫だ', start: 100 }, { landmark, position })).toBe(
+    found,
+  );
+});
+
+test.each([
+  ['firstRelease', firstRelease],
+  ['textLandmarks', textLandmarks],
+])('the bookmark stored in %s holds no words once read, and follows an edit', (_, { device }) => {
+  const [saved] = BOOKMARKS.schema.parse(device['users/reader/textPlaces']);
+  const opening = '書き足された𠮷田の前書き。\n';
+  const text = `${opening}二\n海が見えた。\n三\n朝の駅に着いた。`;
+
+  expect(JSON.stringify(saved)).not.toContain('海');
+  expect(saved.position).toBe(10);
+  expect(findLandmark({ text, start: 0 }, saved)).toBe(Array.from(opening).length);
 });
