@@ -27,6 +27,7 @@ import {
 import { cardTitles } from '../support/cards';
 import { anImage } from '../support/images';
 import { addBlock, addFollowers } from '../support/people';
+import { colorAt } from '../support/pixels';
 
 async function choosePicture(page, buffer) {
   const chooser = page.waitForEvent('filechooser');
@@ -198,7 +199,22 @@ test('edit profile: refuses bad input without loss, and keeps one avatar file', 
   expect(await avatarPath()).not.toBe(first);
   await expect.poll(() => filesOf(user), { timeout: 45_000 }).toEqual([await avatarPath()]);
 
+  // A picture covers the initial, and one that cannot load looks like none.
+  const avatar = text(page, /^𠮷$/).locator('..');
+  const look = () => avatar.screenshot();
+  await expect(async () => {
+    const box = await avatar.boundingBox();
+    expect(await colorAt(page, { x: box.x + box.width / 2, y: box.y + box.height / 2 })).toBe(
+      '#f75',
+    );
+  }).toPass();
+  await page.route(`**/${await avatarPath()}`, route => route.abort());
+  await page.reload();
+  await expect(avatar).toBeVisible();
+  const unloaded = await look();
+
   await button(page, 'Remove picture').click();
+  expect(await look()).toEqual(unloaded);
   await button(page, 'Save').click();
   await expect.poll(() => filesOf(user)).toEqual([]);
   expect(await avatarPath()).toBeNull();

@@ -17,17 +17,17 @@ export function Avatar({ profile, size = 40, previewUri }: Props) {
   const [initial] = splitGraphemes(profile?.displayName ?? '');
   return (
     <View aria-hidden style={[layout.centered, styles.avatar, { width: size, height: size }]}>
+      {/* A picture is opaque, so the initial shows for just as long as none has loaded. */}
+      <Text
+        variant="strong"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}
+      >
+        {initial}
+      </Text>
       {profile?.avatarUrl ? (
         <BlobImage blobPath={profile.avatarUrl} style={StyleSheet.absoluteFill} />
-      ) : (
-        <Text
-          variant="strong"
-          allowFontScaling={false}
-          style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}
-        >
-          {initial}
-        </Text>
-      )}
+      ) : null}
       {previewUri ? <Image source={{ uri: previewUri }} style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
