@@ -12,8 +12,9 @@ import { colors } from '../../../shared/theme';
 import { layout } from '../../../shared/theme/layout';
 import type { FailureReason } from '../../../shared/transforms/failure';
 import type { DraftPage } from '../drafts/draft';
-import { PageTile, TileGrid } from '../pages/PageTile';
+import { TileGrid } from '../pages/PageTile';
 import { usePageName } from '../pages/usePageName';
+import { PageProgress } from './PageProgress';
 import { overallFraction } from './UploadTransform';
 import type { Publishing } from './usePublish';
 
@@ -61,12 +62,7 @@ export function PublishProgress({ publishing, pages, onRetry }: Props) {
         />
       </Section>
       <TileGrid pages={pages}>
-        {(page, index) => (
-          <>
-            <PageTile page={page} number={index + 1} isMarked={Boolean(status[page.id]?.failure)} />
-            <ProgressBar label={nameOf(page, index)} fraction={status[page.id]?.fraction ?? 0} />
-          </>
-        )}
+        {(page, index) => <PageProgress page={page} index={index} status={status[page.id]} />}
       </TileGrid>
       <View style={layout.stack}>
         {causes.map(cause => (

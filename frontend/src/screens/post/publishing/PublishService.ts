@@ -11,6 +11,7 @@ import { Failure } from '../../../shared/transforms/failure';
 import type { Draft, DraftPage } from '../drafts/draft';
 import { removeDraft } from '../drafts/DraftService';
 import { saveLinks } from '../links/LinkService';
+import { allEnded } from './allEnded';
 import { claimWork, writeBody, writePages } from './RevisionService';
 import { openJournal } from './uploadJournal';
 import { sourceOf, uploadPages, type Upload } from './UploadService';
@@ -37,9 +38,14 @@ export async function publishDraft(
     await journal.noteRevision(revisionBefore, await fetchFilesOf(session, before));
   }
 
-  await uploadPages(session, pages, { ...upload, journal });
+  const uploaded = uploadPages(session, pages, { ...upload, journal });
+  // Another device may be editing a published work, so its parts are written at the last moment.
+  if (before) {
+    await uploaded;
+  }
   const next = { workId, revision: revisionBefore + 1 };
-  const [partCount, thumbnail] = await Promise.all([
+  const [, partCount, thumbnail] = await allEnded([
+    uploaded,
     isText ? writeBody(session, next, values.body) : writePages(session, next, pages),
     pages[0] ? describeThumbnail(session, pages[0]) : null,
   ]);

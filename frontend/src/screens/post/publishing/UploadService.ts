@@ -7,6 +7,7 @@ import { supplied } from '../../../shared/ports/supplied';
 import { logFailure } from '../../../shared/services/notices';
 import { Failure, reasonOf } from '../../../shared/transforms/failure';
 import type { DraftPage } from '../drafts/draft';
+import { allEnded } from './allEnded';
 import type { UploadJournal } from './uploadJournal';
 import { planFiles, type PageStatus, type PlannedFile } from './UploadTransform';
 
@@ -64,9 +65,7 @@ export async function uploadPages(
         onStatus(page.id, { fraction: mean(fractions) });
       }),
     );
-    // A page has failed only once its other files have ended too.
-    await Promise.allSettled(sends);
-    await Promise.all(sends);
+    await allEnded(sends);
   }
 
   const tasks = pages.map((page, index) => ({
