@@ -249,3 +249,18 @@ test('text: a link to the reader of a locked work shows the excerpt and asks for
   await expect(page.getByText('0006')).toHaveCount(0);
   expect([...reads]).toEqual([]);
 });
+
+test('text: the detail of an open work fetches the outline and the first chunk, and no more', async ({
+  page,
+}) => {
+  const reads = watchContentReads(page);
+  const work = await addWork(await addUser(), { genre: 'novel', body: novelOf(1_000) });
+  await signIn(page, await addUser(), `/works/${work.id}`);
+  const opening = new Set(['current', '000001-000']);
+  await expect.poll(() => reads).toEqual(opening);
+
+  await button(page, 'Read').click();
+
+  await expect.poll(() => shownNumbers(page)).toContain(0);
+  expect(reads).toEqual(opening);
+});

@@ -16,6 +16,7 @@ import { useFrame } from '../../../shared/hooks/useFrame';
 import { radius, sizes, space } from '../../../shared/theme';
 import { layout } from '../../../shared/theme/layout';
 import { papers } from '../../../shared/theme/papers';
+import { useFirstChunk } from '../useFirstChunk';
 
 interface Props {
   work: Work;
@@ -33,6 +34,7 @@ export function TextOpening({ work, isOpen }: Props) {
   const navigation = useAppNavigation();
   const source = work.excerpt ?? '';
   const hasMore = countCharacters(visibleText(source)) < work.length;
+  useFirstChunk(work, isOpen);
 
   return (
     <View style={[layout.column, layout.gutter]}>
