@@ -16,6 +16,7 @@ import { sampleOperator } from '../standIns/operator';
 import { createStandInPush } from '../standIns/push';
 import { chooseInAlert } from './chooseInAlert';
 import { createDocumentMediaStore } from './documentMediaStore';
+import { withoutRevoking } from './withoutRevoking';
 
 const persistence = getReactNativePersistence(createAsyncStorage('meguri-emulator-auth'));
 const firebase = connectEmulators(DEV_PORTS, persistence);
@@ -28,6 +29,7 @@ const ports: Ports = {
   mediaStore: createDocumentMediaStore(devServer, `${DocumentDirectoryPath}/media`),
   billing: createStandInBilling(devServer, chooseInAlert),
   push: createStandInPush(devServer),
+  socialSignIn: withoutRevoking(phonePorts.socialSignIn),
 };
 
 registerRoot(App, { ports });
