@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderSignedIn } from '../../../../../test/support/render';
-import { standInAndroidBack } from '../../../shared/hooks/__tests__/androidBack';
+import { standInAndroidBack } from '../../../../../test/support/phone/androidBack';
 import { SignInScreen } from '../SignInScreen';
 
 afterEach(() => jest.restoreAllMocks());

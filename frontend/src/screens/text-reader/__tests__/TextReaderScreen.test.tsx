@@ -2,7 +2,7 @@ import { toOutline } from '@meguri/domain/text/outline';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { standInAndroidBack } from '../../../shared/hooks/__tests__/androidBack';
+import { standInAndroidBack } from '../../../../../test/support/phone/androidBack';
 import { renderSignedIn } from '../../../../../test/support/render';
 import { aWork } from '../../../../../test/support/workFields';
 import { workKeys } from '../../../shared/services/workCache';
