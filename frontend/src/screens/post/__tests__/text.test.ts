@@ -33,6 +33,14 @@ test('an empty file and a word processor file are refused', () => {
   expect(() => toImportedText(Buffer.from('PK\x03\x04\x14\0\x06\0\b\0\0\0'))).toThrow('textFormat');
 });
 
+test('UTF-16 with no byte order mark is refused where it would be misread', () => {
+  const indented = Buffer.from(TEXT, 'utf16le');
+
+  expect(() => toImportedText(indented)).toThrow('textFormat');
+  expect(() => toImportedText(indented.swap16())).toThrow('textFormat');
+  expect(toImportedText(Buffer.from('海が見えた。\n朝', 'utf16le'))).toBe('海が見えた。\n朝');
+});
+
 test('a file that cannot fit is refused without being read', async () => {
   const localFiles = { read: jest.fn(), discard: jest.fn() };
   const filePicker = { pickTextFile: async () => ({ uri: 'file', bytes: 1e9 }) };

@@ -7,13 +7,14 @@ import { Failure } from '../../../shared/transforms/failure';
 export const MAX_TEXT_FILE_BYTES = 4 * (LIMITS.body + 1);
 
 const BYTE_ORDER_MARK = /^\uFEFF/;
-const CONTROL_CHARACTER = /[^\P{Cc}\s]/u;
+// Control characters, and U+0A00, which no text has: it is a line end read in the wrong byte order.
+const NOT_TEXT = /[^\P{Cc}\s]|\u0A00/u;
 
 /** A `.txt` file's text. Throws a Failure that says what is wrong. */
 export function toImportedText(bytes: Uint8Array): string {
   const decoded = convert(bytes, { to: 'UNICODE', type: 'string' });
   const text = unifyLineEnds(decoded.replace(BYTE_ORDER_MARK, ''));
-  if (text === '' || CONTROL_CHARACTER.test(text)) {
+  if (text === '' || NOT_TEXT.test(text)) {
     throw new Failure('textFormat');
   }
   if (countCharacters(text) > LIMITS.body) {
