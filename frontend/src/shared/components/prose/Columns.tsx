@@ -1,6 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import type { Column } from './layout/columns';
-import { textOf } from './layout/glyphs';
+import { spokenText, type Column } from './layout/columns';
 import { TextColumn } from './TextColumn';
 import type { Type } from './type';
 
@@ -13,7 +12,7 @@ interface Props {
 /** Vertical text, from right to left. A screen reader gets it whole, not glyph by glyph. */
 export function Columns({ columns, type, style }: Props) {
   return (
-    <View accessible role="article" aria-label={textOf(columns)}>
+    <View accessible role="article" aria-label={spokenText(columns)}>
       <View aria-hidden style={[styles.columns, style]}>
         {columns.map((column, index) => (
           <TextColumn key={index} column={column} type={type} />

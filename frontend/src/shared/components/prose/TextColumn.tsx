@@ -64,8 +64,9 @@ export const TextColumn = memo(function TextColumnContent({ column, type }: Prop
 });
 
 function drawnText({ form, glyphs }: Run): string {
+  const text = glyphs.join(LYING_FORMS.includes(form) ? '' : '\n');
   // Android takes … from its Latin font, where the dots lie on the baseline and not on the axis.
-  return LYING_FORMS.includes(form) ? glyphs.join('').replace('…', '⋯') : glyphs.join('\n');
+  return form === 'turned' ? text.replace('…', '⋯') : text;
 }
 
 /** Centres a run on a vertical axis, in a box so roomy that the platform never wraps it. */

@@ -136,6 +136,8 @@ describe('a column', () => {
     ['3月12日!?', ['3月 upright', '12 fitted', '日 upright', '!? fitted']],
     ['2024年のiPhone 15', ['2024 sideways', '年の upright', 'iPhone 15 sideways']],
     ['I am 12—or so…', ['I am 12—or so… sideways']],
+    ['I 《《am》》 a ｜cat《ねこ》!', ['I am a cat! sideways']],
+    ['第《《1》》話とA', ['第1話とA upright']],
   ])('gives %j its vertical forms', (source, forms) => {
     expect(formsOf(source)).toEqual(forms);
   });

@@ -43,7 +43,10 @@ export function toCells(spans: Span[], paragraphStart: number, grid: Grid): Cell
     return isAtPunctuation ? BREAK_COSTS.atPunctuation : BREAK_COSTS.insideWord;
   };
 
-  const pieces = spans.map(span => ({ span, glyphs: toGlyphs(span.text, grid.direction) }));
+  const pieces = spans.map((span, index) => ({
+    span,
+    glyphs: toGlyphs(span.text, grid.direction, spans[index - 1]?.text, spans[index + 1]?.text),
+  }));
   pieces.forEach(({ span, glyphs }, index) => {
     const ruby = toGlyphs(span.ruby ?? '', grid.direction);
     const mayOverhang = isFreeForRuby(pieces[index - 1]) && isFreeForRuby(pieces[index + 1]);

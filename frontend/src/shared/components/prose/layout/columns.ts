@@ -45,6 +45,14 @@ export function setColumns(source: string, measure: number, sourceStart = 0): Co
   });
 }
 
+/** The text with the writer's line ends, without which one line's last word joins the next. */
+export function spokenText(columns: Column[]): string {
+  const runsOn = (before: Column, after: Column) =>
+    before.kind === after.kind && before.start + countCharacters(before.text) === after.start;
+  const printed = columns.filter(column => column.text !== '');
+  return groupAdjacent(printed, runsOn).map(textOf).join('\n');
+}
+
 function emptyColumn(kind: Column['kind'], start: number): Column {
   return { kind, start, text: '', runs: [], rubyRuns: [], dotted: [] };
 }

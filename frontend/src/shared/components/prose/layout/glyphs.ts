@@ -46,6 +46,9 @@ const STANDING_FORMS: [RegExp, Form][] = [
   [/^[“”‘’]$/, 'turned'],
 ];
 
+const STARTS_IN_LATIN = /^ ?[!-~]/;
+const ENDS_IN_LATIN = /[!-~] ?$/;
+
 function lookUp<T>(table: [RegExp, T][], text: string): T | undefined {
   return table.find(([pattern]) => pattern.test(text))?.[1];
 }
@@ -57,13 +60,17 @@ const toGlyph = memoize((text: string): Glyph => {
     : { text, form: 'sideways', size: lookUp(PROPORTIONAL_SIZES, text) ?? OTHER_PROPORTIONAL_SIZE };
 });
 
-export function toGlyphs(text: string, direction: TextDirection): Glyph[] {
+/** `before` and `after` are the text on the other side of a mark, where Latin text may go on. */
+export function toGlyphs(text: string, direction: TextDirection, before = '', after = ''): Glyph[] {
   const glyphs = Array.from(splitGraphemes(text), grapheme => toGlyph(grapheme));
   if (direction === 'horizontal' || !glyphs.some(isSideways)) {
     return glyphs;
   }
   const runs = groupAdjacent(glyphs.map(joinLatin), (a, b) => isSideways(a) === isSideways(b));
-  return runs.flatMap(standUp);
+  const goesOn = (index: number) =>
+    (index === 0 && ENDS_IN_LATIN.test(before)) ||
+    (index === runs.length - 1 && STARTS_IN_LATIN.test(after));
+  return runs.flatMap((run, index) => (goesOn(index) ? run : standUp(run)));
 }
 
 /** A dash or an ellipsis within Latin text is part of it. */
