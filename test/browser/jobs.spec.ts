@@ -7,13 +7,14 @@ import {
   expectAccessible,
   field,
   link,
-  scrollBy,
+  scrollTo,
   signIn,
   tab,
   test,
   text,
 } from '../support/browser';
 import { addJob, addThread, aJob } from '../support/jobs';
+import { addBlock } from '../support/people';
 
 const TITLE = '<b>{{count}}</b> $t(x)';
 
@@ -94,22 +95,15 @@ test('jobs: the list is paged, filters by genre, and holds only what can be answ
     poem(owner, 'Hidden', { status: 'hidden' }),
     poem(blocked, 'Blocked'),
   ];
-  await setAll([
-    ...jobs.map(job => [paths.jobRequest(job.id), job]),
-    [paths.block(viewer.uid, blocked.uid), { blockedId: blocked.uid, createdAt: new Date() }],
-  ]);
+  await setAll(jobs.map(job => [paths.jobRequest(job.id), job]));
+  await addBlock(viewer, blocked);
   for (const job of jobs) {
     await addThread(job, viewer);
   }
-  const scrollTo = title =>
-    expect(async () => {
-      await scrollBy(page, 1500);
-      await expect(link(page, title)).toBeInViewport({ timeout: 200 });
-    }).toPass({ intervals: [0] });
 
   await signIn(page, viewer, '/jobs');
   await expect(link(page, 'Job 0')).toBeInViewport();
-  await scrollTo('Open');
+  await scrollTo(link(page, 'Open'), 1500);
   await radio(page, 'Poem').click();
   await expect(page.getByTestId('job-card')).toHaveText([/Open/]);
   await expectAccessible(page);
@@ -119,7 +113,7 @@ test('jobs: the list is paged, filters by genre, and holds only what can be answ
   await expect(link(page, 'Closed')).toBeVisible();
   await expect(link(page, 'Overdue')).toBeVisible();
   await expect(link(page, /^(Blocked|Hidden)$/)).toHaveCount(0);
-  await scrollTo('Job 0');
+  await scrollTo(link(page, 'Job 0'), 1500);
 
   await page.goto(`/jobs/${jobs.at(-1).id}/threads/${viewer.uid}`);
   await expect(text(page, 'You have blocked this person')).toBeVisible();

@@ -18,7 +18,7 @@ import {
   expectAccessible,
   field,
   link,
-  scrollBy,
+  scrollTo,
   signIn,
   test,
   text,
@@ -38,13 +38,6 @@ async function decide(page, action) {
   await button(page, action).click();
   await button(page.getByRole('dialog'), action).click();
   await expect(page.getByRole('dialog')).toBeHidden();
-}
-
-function scrollTo(page, locator) {
-  return expect(async () => {
-    await scrollBy(page, 600);
-    await expect(locator).toBeInViewport({ timeout: 100 });
-  }).toPass({ intervals: [0] });
 }
 
 test('moderation: a reported work is hidden, its owner sees that, and it is restored', async ({
@@ -76,7 +69,7 @@ test('moderation: a reported work is hidden, its owner sees that, and it is rest
   await expect(link(page, 'Night train')).toContainText('2 reports');
   await expectAccessible(page);
   await link(page, 'Night train').click();
-  await scrollTo(page, text(page, 'The last line.'));
+  await scrollTo(text(page, 'The last line.'), 600);
   await choose(page, 'Reports (2)');
   await expect(text(page, 'It is from a magazine.')).toBeVisible();
   await decide(page, 'Hide');
@@ -114,7 +107,7 @@ test('moderation: a work that was edited, then deleted, still shows as reported 
   await expect(text(page, 'Deleted by its owner')).toBeVisible();
   await expect(button(page, 'Hide')).toBeHidden();
   await expectAccessible(page);
-  await scrollTo(page, page.getByLabel('Page 2'));
+  await scrollTo(page.getByLabel('Page 2'), 600);
   await expect(text(page, 'Page 2 · The bad page')).toBeVisible();
   await expect(picture('Page 2')).toHaveJSProperty('naturalWidth', 333);
 
@@ -174,7 +167,7 @@ test('moderation: the queue is paged, and a user at its end is suspended and rei
   await signIn(page, await addModerator(), '/moderation');
   await expect(link(page, 'Earlier 0')).toBeInViewport();
 
-  await scrollTo(page, link(page, 'Last in line'));
+  await scrollTo(link(page, 'Last in line'), 600);
   await link(page, 'Last in line').click();
   await expect(text(page, 'Buy followers here')).toBeVisible();
   await decide(page, 'Suspend');

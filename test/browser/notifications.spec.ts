@@ -9,7 +9,7 @@ import {
   field,
   fillSignIn,
   link,
-  scrollBy,
+  scrollTo,
   signIn,
   tab,
   test,
@@ -98,10 +98,7 @@ test('notifications: go in pages, are marked as read, and leave out blocked peop
   await button(link(page, 'Unread: You bought 1,200 pt').locator('..'), 'Mark as read').click();
   await expect(link(page, 'You bought 1,200 pt')).toBeVisible();
 
-  await expect(async () => {
-    await scrollBy(page, 800);
-    await expect(text(page, 'oldest')).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+  await scrollTo(text(page, 'oldest'), 800);
   await expect(text(page, 'work-0')).toBeInViewport();
   await button(page, 'Mark all as read').click();
   await expect(link(page, 'Creator posted a new work: oldest')).toBeVisible();

@@ -4,7 +4,7 @@ import {
   expect,
   expectAccessible,
   link,
-  scrollBy,
+  scrollTo,
   signIn,
   test,
   text,
@@ -103,14 +103,9 @@ test('points: history and Unlocked works go on past their first page', async ({ 
   for (const work of await addWorks(await addUser(), 22, { title: 'Part', pointPrice: 1 })) {
     await addUnlock(user, work);
   }
-  const scrollTo = last =>
-    expect(async () => {
-      await scrollBy(page, 600);
-      await expect(last).toBeInViewport({ timeout: 200 });
-    }).toPass({ intervals: [0] });
 
   await signIn(page, user, '/me/points');
-  await scrollTo(text(page, 'Points bought'));
+  await scrollTo(text(page, 'Points bought'), 600);
   await page.goto('/me/unlocked');
-  await scrollTo(link(page, 'Part 0'));
+  await scrollTo(link(page, 'Part 0'), 600);
 });

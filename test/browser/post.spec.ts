@@ -1,6 +1,6 @@
 import { paths } from '@meguri/domain/paths';
 import { convert, stringToCode } from 'encoding-japanese';
-import { addUser, addWork, addWorks, db, storedIn } from '../support/backend';
+import { addUser, addWork, addWorks, storedIn } from '../support/backend';
 import {
   button,
   cutOff,
@@ -14,6 +14,7 @@ import {
   text,
 } from '../support/browser';
 import { anImage } from '../support/images';
+import { addFollowers } from '../support/people';
 import { aFile, bodyOf, fillPost, pick, publish } from '../support/posting';
 
 const toggle = (page, name) => page.getByRole('switch', { name });
@@ -129,9 +130,7 @@ test('post: publishing again after a lost answer makes one work and one notifica
   page,
 }) => {
   const [creator, follower] = [await addUser(), await addUser()];
-  await db
-    .doc(paths.follow(follower.uid, creator.uid))
-    .set({ followerId: follower.uid, followeeId: creator.uid, createdAt: new Date() });
+  await addFollowers(creator, [follower]);
   await signIn(page, creator, '/post');
   await fillPost(page, { genre: 'poem', title: 'Once', body: 'Only once' });
   const loseAnswer = route => route.fetch().then(() => route.abort());

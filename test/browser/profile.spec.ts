@@ -18,7 +18,7 @@ import {
   expectAccessible,
   field,
   link,
-  scrollBy,
+  scrollTo,
   signIn,
   tab,
   test,
@@ -110,10 +110,7 @@ test('profile: lists go in pages, and blocked and deleted people say so', async 
   await expect(link(page, 'Blocked')).toBeHidden();
   await expectAccessible(page);
   await link(page, 'Fan 1').locator('..').getByRole('button').click();
-  await expect(async () => {
-    await scrollBy(page, 600);
-    await expect(link(page, 'Fan 21')).toBeInViewport({ timeout: 200 });
-  }).toPass();
+  await scrollTo(link(page, 'Fan 21'), 600);
 
   await button(page, 'Back').click();
   await tab(page, 'Profile').click();

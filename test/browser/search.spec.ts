@@ -5,18 +5,15 @@ import {
   expect,
   expectAccessible,
   link,
-  scrollBy,
+  scrollTo,
   signIn,
   test,
   text,
 } from '../support/browser';
 import { cardTitles } from '../support/cards';
+import { addBlock } from '../support/people';
 
 const searchFor = (page, typed) => page.getByRole('textbox', { name: 'Search' }).fill(typed);
-const blockOf = (viewer, { uid }) => [
-  paths.block(viewer.uid, uid),
-  { blockedId: uid, createdAt: new Date() },
-];
 
 test('search: works by tag or the start of a title, whatever the width, case or kana', async ({
   page,
@@ -35,8 +32,8 @@ test('search: works by tag or the start of a title, whatever the width, case or 
   ]);
   await db.doc(paths.work(popular.id)).update({ likeCount: 999 });
   await db.doc(paths.work(hidden.id)).update({ status: 'hidden' });
+  await addBlock(viewer, blocked);
   await setAll([
-    blockOf(viewer, blocked),
     [paths.filters(viewer.uid), { sensitive: 'cover', mutedTags: ['spoiler'], muteAi: false }],
   ]);
   await signIn(page, viewer, '/search');
@@ -49,10 +46,7 @@ test('search: works by tag or the start of a title, whatever the width, case or 
 
   await searchFor(page, '＃ＡＲＴ');
   const [last] = many.sort((a, b) => b.randKey - a.randKey);
-  await expect(async () => {
-    await scrollBy(page, 1500);
-    await expect(link(page, last.title)).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+  await scrollTo(link(page, last.title), 1500);
 });
 
 test('search: creators by the start of a handle or name, less the blocked', async ({ page }) => {
@@ -63,7 +57,7 @@ test('search: creators by the start of a handle or name, less the blocked', asyn
     addUser({ handle: 'yukimi', displayName: 'Dumpling' }),
     addUser({ handle: 'snow', displayName: 'ユキダルマ' }),
   ]);
-  await setAll([blockOf(viewer, blocked)]);
+  await addBlock(viewer, blocked);
   await signIn(page, viewer, '/search');
   const handles = async () => (await text(page, /^@\w+$/).allTextContents()).sort();
 

@@ -1,36 +1,30 @@
 import { paths } from '@meguri/domain/paths';
 import { range } from 'es-toolkit';
-import { initializeApp } from 'firebase/app';
 import {
   collection,
   collectionGroup,
-  connectFirestoreEmulator,
   doc,
   getCount,
   getDoc,
   getDocs,
-  getFirestore,
   query,
-  setLogLevel,
   where,
 } from 'firebase/firestore/lite';
-import { LOOPBACK, PROJECT_ID } from '../../dev/addresses';
-import { addUser, ports, setAccount, storedIn } from '../support/backend';
+import { addUser, storedIn } from '../support/backend';
 import {
   button,
   expect,
   expectAccessible,
   field,
   link,
-  scrollBy,
+  scrollTo,
   signIn,
   test,
   text,
 } from '../support/browser';
+import { allowedOf, firestoreAs } from '../support/firestoreAs';
 import { addJob, addMessages, addThread } from '../support/jobs';
-
-// The SDK would print every refusal that these tests ask for.
-setLogLevel('error');
+import { addModerator } from '../support/reports';
 
 let owner, creator, job, threadUrl;
 
@@ -44,21 +38,14 @@ async function say(page, words) {
   await button(page, 'Send').click();
 }
 
-async function addModerator() {
-  const moderator = await addUser();
-  await setAccount(moderator, { role: 'moderator' });
-  return moderator;
-}
-
 /** Asks for the conversation in every way that the SDK offers, and names the ways that were allowed. */
-async function allowedReads({ uid }) {
-  const db = getFirestore(initializeApp({ projectId: PROJECT_ID }, uid));
-  connectFirestoreEmulator(db, LOOPBACK, ports.firestore, { mockUserToken: { sub: uid } });
+async function allowedReads(user) {
+  const db = firestoreAs(user);
   const said = collection(db, paths.messages(job.id, creator.uid));
   const [{ id }] = await storedIn(said.path);
   const threads = collection(db, paths.threads(job.id));
   const allThreads = collectionGroup(db, 'threads');
-  const reads = {
+  return allowedOf({
     message: getDoc(doc(said, id)),
     messages: getDocs(said),
     messageCount: getCount(said),
@@ -68,9 +55,7 @@ async function allowedReads({ uid }) {
     allThreads: getDocs(allThreads),
     ownersThreads: getDocs(query(threads, where('ownerId', '==', owner.uid))),
     creatorsThreads: getDocs(query(allThreads, where('creatorId', '==', creator.uid))),
-  };
-  const results = await Promise.allSettled(Object.values(reads));
-  return Object.keys(reads).filter((_, at) => results[at].reason?.code !== 'permission-denied');
+  });
 }
 
 async function arrange() {
@@ -184,10 +169,7 @@ test('thread: what came during an absence is all there, a page at a time', async
   await addMessages(job, creator, lines.slice(1));
   await button(page, 'Reply privately').click();
   await expect(text(page, 'Line 23')).toBeInViewport();
-  await expect(async () => {
-    await scrollBy(page, -1500);
-    await expect(text(page, 'Only the two of you')).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+  await scrollTo(text(page, 'Only the two of you'), -1500);
 
   await expect(messages(page)).toHaveText(lines.map(([, words]) => words).reverse());
 });

@@ -68,6 +68,14 @@ export async function scrollBy(page, pixels) {
   );
 }
 
+/** Scrolls in steps of so many pixels until the target shows, as further pages load. */
+export function scrollTo(target, step) {
+  return expect(async () => {
+    await scrollBy(target.page(), step);
+    await expect(target).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+}
+
 export async function expectAccessible(page) {
   // The app has no frames, for whose sake axe would open a second page on every call.
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
