@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { requireChromium } from './test/stack/prerequisites';
+import { chromiumLaunchOptions } from './test/stack/chromium';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -16,6 +16,6 @@ export default defineConfig({
     locale: 'en-US',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: requireChromium(), args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: chromiumLaunchOptions(),
   },
 });
