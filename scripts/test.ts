@@ -4,6 +4,9 @@ import { startTestStack } from '../test/stack/testStack';
 import { findMissingIndexes } from './support/missingIndexes';
 import { runScript, succeeds } from './support/runScript';
 
+// In a run this short, Java's optimising compiler costs the Firestore emulator more than it saves.
+const QUICK_JAVA = '-XX:TieredStopAtLevel=1 -XX:ReservedCodeCacheSize=128m';
+
 async function hasEveryIndex(ports: StackPorts): Promise<boolean> {
   const missing = await findMissingIndexes(ports);
   missing.forEach(index => console.error(`✘ firestore/ lacks the index ${JSON.stringify(index)}`));
@@ -17,13 +20,14 @@ runScript(async () => {
   // Stays set if a signal ends the run.
   process.exitCode = 1;
   requireChromium();
+  process.env.JAVA_TOOL_OPTIONS = `${QUICK_JAVA} ${process.env.JAVA_TOOL_OPTIONS ?? ''}`;
   const stack = await startTestStack('production');
   // Building the app has set this to production.
   process.env.NODE_ENV = 'test';
   try {
     // One at a time: the tests share the emulators, and some need the database empty.
     const results = [
-      await succeeds('jest', ['--runInBand', '--coverage']),
+      await succeeds('jest', ['--coverage']),
       await succeeds('playwright', ['test']),
       await hasEveryIndex(stack.ports),
     ];
