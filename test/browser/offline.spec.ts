@@ -9,6 +9,7 @@ import {
   fillSignIn,
   link,
   signIn,
+  skipDeadline,
   tab,
   test,
   text,
@@ -31,9 +32,13 @@ for (const how of ['no network', 'server silent']) {
     await expect.poll(() => storedOnDevice(page)).toContain(titles[0]);
 
     const reconnect = await cutOff(page, how);
+    await page.clock.install();
     await page.reload();
 
     await expect.poll(() => cardTitles(page)).toEqual(titles);
+    if (how === 'server silent') {
+      await skipDeadline(page);
+    }
     await expect(banner(page)).toBeVisible();
     await heart(page, titles[0]).click();
     await expect(text(page, 'You are offline.')).toBeVisible();

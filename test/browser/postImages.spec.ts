@@ -9,6 +9,7 @@ import {
   field,
   link,
   signIn,
+  skipDeadline,
   tab,
   test,
   text,
@@ -129,6 +130,7 @@ test('pages: Back asks while picked images are being added, and leaving keeps no
 test('upload: 50 pages, a third failing and a reload at page 31, end as one whole work', async ({
   page,
 }) => {
+  await page.clock.install();
   const creator = await startManga(page, range(1, 51).map(numbered));
   const finished = [];
   let uploads = 0;
@@ -147,6 +149,8 @@ test('upload: 50 pages, a third failing and a reload at page 31, end as one whol
 
   await button(page, 'Publish').click({ timeout: 60_000 });
   await expect(text(page, /^3[01] \/ 50$/)).toBeVisible();
+  await expect.poll(() => filesOf(creator)).toHaveLength(31);
+  await skipDeadline(page);
   await expect(text(page, 'Nothing is getting through.')).toBeVisible();
   await page.reload();
   isHeld = false;

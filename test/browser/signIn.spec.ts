@@ -9,6 +9,7 @@ import {
   field,
   fillSignIn,
   signIn,
+  skipDeadline,
   tab,
   test,
   text,
@@ -75,12 +76,14 @@ test('sign-in: a wrong password is refused inline, and an untidy email is not', 
 });
 
 test('sign-in: a silent service disables the button, then asks to try again', async ({ page }) => {
+  await page.clock.install();
   await page.goto('/');
   await cutOff(page, 'server silent');
 
   await fillSignIn(page, aLogin());
 
   await expect(button(page, 'Sign in')).toBeDisabled();
+  await skipDeadline(page);
   await expect(text(page, 'The server is not answering.')).toBeVisible();
   await expect(button(page, 'Sign in')).toBeEnabled();
 });

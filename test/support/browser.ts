@@ -58,6 +58,9 @@ export async function cutOff(page, how = 'no network') {
   };
 }
 
+/** Skips the 9 seconds that the app gives a silent server. Needs `page.clock.install()` first. */
+export const skipDeadline = page => page.clock.fastForward(9_000);
+
 /** Scrolls the list under the middle of the screen. */
 export async function scrollBy(page, pixels) {
   const { width, height } = page.viewportSize();
@@ -78,7 +81,8 @@ export function scrollTo(target, step) {
 
 export async function expectAccessible(page) {
   // The app has no frames, for whose sake axe would open a second page on every call.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const axe = new AxeBuilder({ page }).setLegacyMode();
+  const { violations } = await axe.options({ resultTypes: ['violations'] }).analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
 }
