@@ -193,6 +193,28 @@ test('upload: a cancelled draft that is discarded leaves nothing on the server',
   expect(await storedIn(paths.works)).toEqual([]);
 });
 
+test('upload: a draft whose Discard lost its answer still publishes with every file', async ({
+  page,
+}) => {
+  const creator = await startManga(page, [1, 2].map(numbered));
+  await page.route('**/publishWork', route => route.fulfill({ status: 500 }), { times: 1 });
+  await button(page, 'Publish').click();
+  await expect(text(page, 'Publishing did not finish.')).toBeVisible();
+  expect(filesOf(creator)).toHaveLength(3);
+  const form = page.url();
+
+  await page.route('**/discardDraft', route => route.fetch().then(() => route.abort()));
+  await page.goto('/me/drafts');
+  await button(page, 'Discard Pages').click();
+  await button(page, 'Discard').click();
+  await expect.poll(() => filesOf(creator)).toEqual([]);
+  await expect.poll(() => storedIn(paths.chores)).toEqual([]);
+  await page.goto(form);
+  const work = await publish(page);
+
+  expect(filesOf(creator).sort()).toEqual(await namedFilesOf(work));
+});
+
 test('edit: readers keep the old revision until the new one is whole, then old files go', async ({
   page,
 }) => {

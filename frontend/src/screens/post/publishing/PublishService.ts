@@ -12,7 +12,7 @@ import type { Draft, DraftPage } from '../drafts/draft';
 import { removeDraft } from '../drafts/DraftService';
 import { saveLinks } from '../links/LinkService';
 import { allEnded } from './allEnded';
-import { claimWork, writeBody, writePages } from './RevisionService';
+import { bodyParts, claimWork, pageParts, writeParts } from './RevisionService';
 import { openJournal } from './uploadJournal';
 import { sourceOf, uploadPages, type Upload } from './UploadService';
 import { planFiles } from './UploadTransform';
@@ -44,14 +44,16 @@ export async function publishDraft(
     await uploaded;
   }
   const next = { workId, revision: revisionBefore + 1 };
-  const [, partCount, thumbnail] = await allEnded([
+  const parts = isText ? bodyParts(next, values.body) : pageParts(next, pages);
+  const [, , thumbnail] = await allEnded([
     uploaded,
-    isText ? writeBody(session, next, values.body) : writePages(session, next, pages),
+    writeParts(session, parts, upload.signal),
     pages[0] ? describeThumbnail(session, pages[0]) : null,
   ]);
   if (upload.signal.aborted) {
     throw new Failure('uploadFailed');
   }
+  const partCount = parts.flat().length;
   await call(session, publishWorkCall, { ...next, fields, partCount, thumbnail });
   onPublished();
 
@@ -70,8 +72,11 @@ export async function publishDraft(
 
 /** Removes a draft, and has the server remove what it sent that the work does not name. */
 export async function discardDraft(session: Session, workId: string): Promise<void> {
-  const { revision, startedPaths } = (await openJournal(session, workId)).read();
+  const journal = await openJournal(session, workId);
+  const { revision, startedPaths } = journal.read();
   if (revision !== null) {
+    // If the answer is lost, the draft stays although its files are gone.
+    await journal.forgetStored();
     await call(session, discardDraftCall, { workId, blobPaths: startedPaths });
   }
   await removeDraft(session, workId);

@@ -9,12 +9,21 @@ import type { Session } from '../../../shared/ports/Ports';
 import { commit, readDocument } from '../../../shared/services/firestore';
 import { Failure } from '../../../shared/transforms/failure';
 import type { DraftPage } from '../drafts/draft';
+import { allEnded } from './allEnded';
 
 // Small enough for each write to meet its deadline on a slow line.
 const PARTS_PER_WRITE = { pages: 25, chunks: 5 };
 const WRITES_AT_ONCE = 2;
 
-export interface NextRevision {
+interface Part {
+  path: string;
+  data: object;
+}
+
+/** A revision's pages or chunks, in the groups in which they are written. */
+type Parts = Part[][];
+
+interface NextRevision {
   workId: string;
   revision: number;
 }
@@ -34,32 +43,31 @@ export async function claimWork(session: Session, workId: string): Promise<Work 
   return stored?.status === 'published' ? workSchema.parse(stored) : null;
 }
 
-/** Gives the number of parts. */
-export function writePages(session: Session, next: NextRevision, pages: DraftPage[]) {
-  const { workId, revision } = next;
+export function pageParts({ workId, revision }: NextRevision, pages: DraftPage[]): Parts {
   const parts = pages.map(({ files, alt }, order) => ({
     path: paths.page(workId, revision, order),
     data: { ...files, revision, order, alt: alt.trim() },
   }));
-  return writeParts(session, parts, PARTS_PER_WRITE.pages);
+  return chunk(parts, PARTS_PER_WRITE.pages);
 }
 
-/** Gives the number of parts. */
-export function writeBody(session: Session, { workId, revision }: NextRevision, body: string[]) {
+export function bodyParts({ workId, revision }: NextRevision, body: string[]): Parts {
   const parts = splitIntoChunks(unifyLineEnds(body.join(''))).map((text, order) => ({
     path: paths.chunk(workId, revision, order),
     data: { revision, order, text },
   }));
-  return writeParts(session, parts, PARTS_PER_WRITE.chunks);
+  return chunk(parts, PARTS_PER_WRITE.chunks);
 }
 
-async function writeParts(
-  session: Session,
-  parts: { path: string; data: object }[],
-  perWrite: number,
-): Promise<number> {
-  await pLimit(WRITES_AT_ONCE).map(chunk(parts, perWrite), some =>
-    commit(session, write => some.map(({ path, data }) => write.set(doc(session.db, path), data))),
-  );
-  return parts.length;
+/** Once cancelled, it begins no further write. */
+export async function writeParts(session: Session, parts: Parts, signal: AbortSignal) {
+  const writing = pLimit(WRITES_AT_ONCE);
+  async function writeGroup(group: Part[]): Promise<void> {
+    if (!signal.aborted) {
+      await commit(session, write =>
+        group.map(({ path, data }) => write.set(doc(session.db, path), data)),
+      );
+    }
+  }
+  await allEnded(parts.map(group => writing(writeGroup, group)));
 }

@@ -14,6 +14,8 @@ const entriesSchema = z.object({
 });
 type Entries = z.infer<typeof entriesSchema>;
 
+const NO_SUCH_REVISION = -1;
+
 const NOTHING_SENT: Entries = { revision: null, startedPaths: [], storedPaths: [] };
 
 /** What a draft has sent so far. It outlives the app, so that publishing resumes where it died. */
@@ -33,6 +35,8 @@ export async function openJournal(session: Session, draftId: string) {
     noteStored: (blobPath: string) => note({ storedPaths: [...entries.storedPaths, blobPath] }),
     /** Once the work has moved on, only the files that it names can be relied on. */
     noteRevision: (revision: number, storedPaths: string[]) => note({ revision, storedPaths }),
+    /** From now on no file counts as stored until the server has been asked again. */
+    forgetStored: () => note({ revision: NO_SUCH_REVISION, storedPaths: [] }),
   };
 }
 
