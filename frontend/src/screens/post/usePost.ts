@@ -1,7 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { Work } from '@meguri/domain/work';
 import { useIsMutating } from '@tanstack/react-query';
-import { isEqual } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
 import { useAccount } from '../../shared/hooks/useAccount';
@@ -15,12 +13,14 @@ import { useAutosave } from './drafts/useAutosave';
 import { PICKING_KEY } from './pages/usePages';
 import { postFormSchema } from './PostTransform';
 import { usePublish } from './publishing/usePublish';
+import { useShowWork } from './publishing/useShowWork';
 
 export function usePost(draft: OpenedDraft, onInvalid: (errors: FieldErrors<DraftValues>) => void) {
   const navigation = useAppNavigation();
   const form = useForm({ resolver: zodResolver(postFormSchema), defaultValues: draft.values });
   const { isSaved, flush } = useAutosave(draft, form.subscribe);
-  const publishing = usePublish(draft.id, showWork);
+  const publishing = usePublish(draft.id);
+  useShowWork(draft.id, publishing.isDone);
 
   // With its id in the route, a restored screen comes back to this draft.
   useEffect(() => {
@@ -28,18 +28,6 @@ export function usePost(draft: OpenedDraft, onInvalid: (errors: FieldErrors<Draf
       navigation.setParams({ workId: draft.id });
     }
   }, [draft.id, isSaved, navigation]);
-
-  function showWork({ id: workId }: Work): void {
-    if (!navigation.isFocused()) {
-      return;
-    }
-    const below = navigation.getState().routes.at(-2);
-    if (below?.name === 'Work' && isEqual(below.params, { workId })) {
-      navigation.goBack();
-    } else {
-      navigation.replace('Work', { workId });
-    }
-  }
 
   const submit = form.handleSubmit(async fields => {
     form.setValue('neighbourIds', knownNeighbourIds(form.getValues()));

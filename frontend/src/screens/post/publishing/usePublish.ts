@@ -1,4 +1,4 @@
-import type { Work, WorkFields } from '@meguri/domain/work';
+import type { WorkFields } from '@meguri/domain/work';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useSession } from '../../../shared/hooks/useSession';
@@ -14,11 +14,12 @@ interface Attempt {
 }
 
 /** Leaving the screen cancels. What was sent by then is not sent again. */
-export function usePublish(draftId: string, onDone: (work: Work) => void) {
+export function usePublish(draftId: string) {
   const session = useSession();
   const client = useQueryClient();
   const [status, setStatus] = useState<UploadStatus>({});
   const [isPublic, setIsPublic] = useState(false);
+  const [isDone, setIsDone] = useState(false);
   const running = useRef<AbortController>(null);
   useEffect(() => () => running.current?.abort(), []);
 
@@ -37,7 +38,7 @@ export function usePublish(draftId: string, onDone: (work: Work) => void) {
       putWork(client, work.id, work);
       void client.invalidateQueries(draftsQuery(session));
       // Also after a Cancel that came too late: the form must not outlive its draft.
-      onDone(work);
+      setIsDone(true);
     },
     // The work may be public although its links failed.
     onSettled: () => void refreshWorks(client, draftId),
@@ -57,7 +58,8 @@ export function usePublish(draftId: string, onDone: (work: Work) => void) {
     mutation.reset();
   }
 
-  return { attempt: mutation.variables, error: mutation.error, status, isPublic, start, stop };
+  const { variables: attempt, error } = mutation;
+  return { attempt, error, status, isPublic, isDone, start, stop };
 }
 
 export type Publishing = ReturnType<typeof usePublish>;
