@@ -1,4 +1,5 @@
 import { paths } from '@meguri/domain/paths';
+import { difference } from 'es-toolkit';
 import { addUser, addWork, addWorks, db, stored } from '../support/backend';
 import {
   button,
@@ -12,6 +13,7 @@ import {
 } from '../support/browser';
 import { fireSchedule } from '../support/callAs';
 import { cardTitles, scrollThroughFeed } from '../support/cards';
+import { readDevice } from '../support/deviceStorage';
 
 const firstFour = async page => (await cardTitles(page)).slice(0, 4);
 
@@ -85,6 +87,47 @@ test('feed: "Back to the previous set" undoes a shuffle', async ({ page }) => {
   await button(page, 'Back to the previous set').click();
 
   await expect.poll(() => firstFour(page)).toEqual(before);
+});
+
+test('feed: a restart keeps the set for half an hour, and sets read ahead do not pile up', async ({
+  page,
+}) => {
+  const savedSets = async () => {
+    const { queries = [] } = JSON.parse((await readDevice(page)).values.cache ?? '{}');
+    return queries.filter(query => query.queryKey[1] === 'feed').map(query => query.queryHash);
+  };
+  await addWorks(await addUser(), 30);
+  await openFeed(page);
+  const shown = await firstFour(page);
+  await expect.poll(savedSets).toHaveLength(2);
+  const saved = await savedSets();
+
+  await page.reload();
+  await expect.poll(async () => difference(await savedSets(), saved)).toHaveLength(1);
+  expect(await savedSets()).toHaveLength(2);
+  expect(await firstFour(page)).toEqual(shown);
+
+  await page.clock.setSystemTime(Date.now() + 31 * 60_000);
+  await page.reload();
+  await expect(button(page, 'Back to the previous set')).toBeEnabled();
+  await expect.poll(() => firstFour(page)).not.toEqual(shown);
+});
+
+test('feed: shuffling a tag leaves that tag lower in the stack as it was', async ({ page }) => {
+  await addWorks(await addUser(), 30, { tags: ['cat'] });
+  await signIn(page, await addUser(), '/tags/cat');
+  await expect.poll(() => firstFour(page)).toHaveLength(4);
+  const lower = await firstFour(page);
+
+  await link(page, lower[0]).click();
+  await link(page, '#cat').click();
+  await expect.poll(() => firstFour(page)).toHaveLength(4);
+  await shuffle(page);
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+
+  await expect.poll(() => firstFour(page)).toEqual(lower);
+  await expect(button(page, 'Back to the previous set')).toBeDisabled();
 });
 
 test('feed: a tag opens a random feed within that tag', async ({ page }) => {

@@ -3,6 +3,8 @@ import type { Page } from '../../shared/transforms/page';
 
 export const PAGE_SIZE = 20;
 const MAX_READ_SIZE = 160;
+/** The order is random, so after this many unwanted works in a row next to none is left. */
+const MAX_PASSED_IN_A_ROW = 1_000;
 
 export interface FeedFilter {
   genre: Genre | null;
@@ -53,14 +55,17 @@ export async function drawPage<Item extends Keyed>(
   const items: Item[] = [];
   let position = from;
   let passedOver = 0;
+  let passedInARow = 0;
 
-  for (;;) {
+  while (passedInARow < MAX_PASSED_IN_A_ROW) {
     // The more that was filtered out so far, the more is read at once.
     const count = Math.min(MAX_READ_SIZE, Math.max(PAGE_SIZE - items.length, passedOver));
     const read = await ring.read(position, count);
     for (const item of read) {
       position = { ...position, after: { id: item.id, randKey: item.randKey } };
-      if (!ring.accepts(item) || items.some(({ id }) => id === item.id)) {
+      const isWanted = ring.accepts(item) && !items.some(({ id }) => id === item.id);
+      passedInARow = isWanted ? 0 : passedInARow + 1;
+      if (!isWanted) {
         passedOver += 1;
       } else if (items.push(item) === PAGE_SIZE) {
         return { items, next: position };
@@ -68,9 +73,10 @@ export async function drawPage<Item extends Keyed>(
     }
     if (read.length < count) {
       if (position.hasWrapped) {
-        return { items, next: null };
+        break;
       }
       position = { ...position, hasWrapped: true, after: null };
     }
   }
+  return { items, next: null };
 }

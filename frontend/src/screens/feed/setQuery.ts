@@ -1,6 +1,7 @@
 import { isShownTo } from '@meguri/domain/filters';
 import type { Work } from '@meguri/domain/work';
 import type { QueryClient } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit';
 import { pagedQuery, type PagedQuery, type Pages } from '../../shared/hooks/usePaged';
 import { viewerQuery } from '../../shared/hooks/useViewer';
 import type { Session } from '../../shared/ports/Ports';
@@ -13,9 +14,11 @@ const UNSEEN_SET_KEPT_MS = 10 * 60_000;
 
 type SetQuery = PagedQuery<Work, LapPosition>;
 
+const keyOf = (draw: Partial<Draw> | null) => workKeys.list('feed', draw);
+
 /** The works of one draw. */
 export function setQuery(session: Session, client: QueryClient, draw: Draw): SetQuery {
-  const queryKey = workKeys.list('feed', draw);
+  const queryKey = keyOf(draw);
   const query = pagedQuery<Work, LapPosition>(queryKey, position => {
     const viewer = client.getQueryData(viewerQuery(session).queryKey);
     // A redraw in mid-lap moves works that were shown into the part still to come.
@@ -38,4 +41,18 @@ export function setQuery(session: Session, client: QueryClient, draw: Draw): Set
     // Cards never move under a finger: only a set saved by an earlier launch is read again.
     staleTime: ({ state }) => (state.dataUpdatedAt < LAUNCHED_AT_MS ? 0 : 'static'),
   };
+}
+
+/** Forgets a feed's sets but for these. One that an earlier launch read ahead goes too. */
+export function dropOtherSets(
+  client: QueryClient,
+  tag: string | null,
+  kept: (Draw | null)[],
+): void {
+  client.removeQueries({
+    queryKey: keyOf({ tag }),
+    type: 'inactive',
+    fetchStatus: 'idle',
+    predicate: ({ queryKey }) => !kept.some(draw => isEqual(queryKey, keyOf(draw))),
+  });
 }

@@ -12,7 +12,7 @@ import { usePaged, type Paged } from '../../shared/hooks/usePaged';
 import { useSession } from '../../shared/hooks/useSession';
 import { showFailure } from '../../shared/services/notices';
 import type { Draw, FeedFilter } from './FeedTransform';
-import { setQuery } from './setQuery';
+import { dropOtherSets, setQuery } from './setQuery';
 import { useReadAhead } from './useReadAhead';
 
 /** A launch this long after the last draw is a new visit, and gets a new set. */
@@ -30,13 +30,17 @@ interface Draws {
 
 /** Lives in the query cache, so that it is saved on the device together with the set it names. */
 function drawsQuery(first: Draws) {
-  const { tag } = first.current;
+  const { tag, start } = first.current;
   return queryOptions<Draws>({
     queryKey: ['draws', tag],
     queryFn: skipToken,
     initialData: first,
-    // A tag's feed is drawn anew on each visit.
-    ...(tag !== null && { gcTime: 0, meta: { isTransient: true } }),
+    // A tag's feed is drawn anew on each visit, also while an earlier one lies lower in the stack.
+    ...(tag !== null && {
+      queryKey: ['draws', tag, start],
+      gcTime: 0,
+      meta: { isTransient: true },
+    }),
   });
 }
 
@@ -56,6 +60,10 @@ export function useFeed(tag: string | null) {
   const firstId = set.items?.[0]?.id ?? null;
   const upcoming = useMemo(() => newDraw(current, firstId), [current, firstId]);
   useReadAhead(set, upcoming);
+  useEffect(
+    () => dropOtherSets(client, tag, [previous, current, upcoming]),
+    [client, current, previous, tag, upcoming],
+  );
 
   // The set on screen stays until the next has arrived, so a failed shuffle loses nothing.
   const arrival = useMutation({
@@ -71,11 +79,6 @@ export function useFeed(tag: string | null) {
         previous: undoTo,
         shownAtMs: Date.now(),
       });
-      for (const left of [previous, current, upcoming]) {
-        if (left && left !== draw && left !== undoTo) {
-          client.removeQueries({ ...setQuery(session, client, left), type: 'inactive' });
-        }
-      }
     }
     if (client.getQueryData(setQuery(session, client, draw).queryKey) && !arrival.isPending) {
       onSuccess();

@@ -1,4 +1,4 @@
-import { range, sortBy } from 'es-toolkit';
+import { range, sortBy, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { drawFirstPage, drawPage, PAGE_SIZE } from '../FeedTransform';
 
@@ -49,6 +49,24 @@ test('a shuffle begins with another work whenever there is one', async () => {
 
   expect(await idsAfterRepeat(2)).toEqual(['work-1', 'work-0']);
   expect(await idsAfterRepeat(1)).toEqual(['work-0']);
+});
+
+test('a ring that filters have emptied is given up after about a thousand works', async () => {
+  const ring = { ...evenRing(10_000), accepts: () => false };
+
+  expect(await drawFirstPage(ring, { start: 0.5, notFirstId: null })).toEqual({
+    items: [],
+    next: null,
+  });
+  expect(sumBy(ring.read.mock.calls, ([, count]) => count)).toBe(1_120);
+});
+
+test('a page is still filled where filters leave one work in 200', async () => {
+  const ring = { ...evenRing(5_000), accepts: work => work.id.split('-')[1] % 200 === 0 };
+
+  const { items } = await drawFirstPage(ring, { start: 0, notFirstId: null });
+
+  expect(items).toHaveLength(PAGE_SIZE);
 });
 
 test('a page that nothing thins costs one read of twenty, however large the ring', async () => {

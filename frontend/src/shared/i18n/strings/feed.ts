@@ -7,8 +7,8 @@ export const feed = {
     ja: 'まだ作品がありません。最初の作品を投稿してみましょう。',
   },
   emptyTag: {
-    en: 'Nobody else has posted with this tag yet.',
-    ja: 'このタグの作品は、ほかにまだありません。',
+    en: 'There are no other works to show with this tag.',
+    ja: 'このタグで表示できる作品は、ほかにありません。',
   },
   post: { en: 'Post a work', ja: '作品を投稿する' },
   end: { en: 'You have come full circle.', ja: 'ひとめぐりしました。' },
