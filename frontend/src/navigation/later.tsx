@@ -1,5 +1,6 @@
 import { once } from 'es-toolkit';
 import { Suspense, use, type ComponentType } from 'react';
+import { logFailure } from '../shared/services/notices';
 import type * as LaterScreens from './laterScreens';
 
 const PRELOAD_AFTER_MS = 1_000;
@@ -9,7 +10,7 @@ const load = once(async () => (loaded = await import('./laterScreens')));
 
 /** Loads them once the first screen is up, so that opening one has nothing to wait for. */
 export function preloadLaterScreens(): () => void {
-  const timer = setTimeout(() => void load(), PRELOAD_AFTER_MS);
+  const timer = setTimeout(() => void load().catch(logFailure), PRELOAD_AFTER_MS);
   return () => clearTimeout(timer);
 }
 

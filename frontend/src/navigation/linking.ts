@@ -1,4 +1,10 @@
-import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import {
+  getActionFromState,
+  getStateFromPath,
+  StackActions,
+  type LinkingOptions,
+  type NavigationAction,
+} from '@react-navigation/native';
 import type { Operator } from '../shared/ports/Ports';
 import type { StackParams } from './routes';
 
@@ -37,9 +43,23 @@ const config: LinkingOptions<StackParams>['config'] = {
   },
 };
 
+/** A link opens over what is on screen. By default it would replace a screen of its own kind. */
+function openOnTop(
+  ...[state, options]: Parameters<typeof getActionFromState>
+): NavigationAction | undefined {
+  const [, route] = state.routes;
+  return route ? StackActions.push(route.name, route.params) : getActionFromState(state, options);
+}
+
 export function linkingOptions(operator: Operator): LinkingOptions<StackParams> {
-  // The first link comes from useLaunch, which has kept it through sign-in.
-  return { prefixes: [operator.linkPrefix, APP_SCHEME], config, getInitialURL: () => null };
+  return {
+    prefixes: [operator.linkPrefix, APP_SCHEME],
+    config,
+    // The first link comes from useLaunch, which has kept it through sign-in.
+    getInitialURL: () => null,
+    // The library dispatches any action, though its type names only the common ones.
+    getActionFromState: openOnTop as typeof getActionFromState,
+  };
 }
 
 /** The screens that a link opens, or Home. */
