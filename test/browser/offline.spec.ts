@@ -78,6 +78,22 @@ test('offline: a server that falls silent gives a message, never "No works yet",
   expect(await storedIn(paths.likes)).toEqual([]);
 });
 
+test('offline: unlocking is disabled, with a message, until the connection is back', async ({
+  page,
+}) => {
+  const work = await addWork(await addUser(), { pointPrice: 10 });
+  await signIn(page, await addUser(), `/works/${work.id}`);
+  const unlock = button(page, 'Unlock for 10 points');
+  await expect(unlock).toBeEnabled();
+
+  await page.context().setOffline(true);
+  await expect(unlock).toBeDisabled();
+  await expect(text(page, 'You are offline.')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect(unlock).toBeEnabled({ timeout: 30_000 });
+});
+
 test('a refused write shows a message and changes nothing', async ({ page }) => {
   const [creator, viewer] = [await addUser(), await addUser()];
   const work = await addWork(creator);

@@ -125,3 +125,10 @@ test.each([
   expect(saved.position).toBe(10);
   expect(findLandmark({ text, start: 0 }, saved)).toBe(Array.from(opening).length);
 });
+
+test('a landmark in a refrain is found where it overlaps another', () => {
+  const landmark = toLandmark(Array.from('ららら\n'.repeat(6)));
+  const text = 'ららら\n'.repeat(20);
+
+  expect(findLandmark({ text, start: 0 }, { landmark, position: 12 })).toBe(12);
+});
