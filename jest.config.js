@@ -22,13 +22,7 @@ const common = {
   modulePathIgnorePatterns: ['<rootDir>/.local', '<rootDir>/dist'],
 };
 
-const onEmulators = {
-  ...common,
-  transformIgnorePatterns: ['node_modules/(?!image-meta|p-limit|yocto-queue)'],
-};
-
 module.exports = {
-  maxWorkers: 2,
   verbose: true,
   testTimeout: 60_000,
   // Only what runs under Jest is counted: screens run in Chromium, and callables in the emulator.
@@ -56,16 +50,10 @@ module.exports = {
       testMatch: ['<rootDir>/{frontend,dev}/**/__tests__/*.test.{ts,tsx}'],
     },
     {
-      ...onEmulators,
-      displayName: 'rules',
-      testMatch: ['<rootDir>/test/rules/*.test.ts'],
-    },
-    {
-      ...onEmulators,
+      ...common,
       displayName: 'server',
-      // These share one database, and some need it empty.
-      runner: '<rootDir>/test/stack/SerialRunner.js',
-      testMatch: ['<rootDir>/test/{functions,contracts}/*.test.ts'],
+      transformIgnorePatterns: ['node_modules/(?!image-meta|p-limit|yocto-queue)'],
+      testMatch: ['<rootDir>/test/{rules,functions,contracts}/*.test.ts'],
     },
   ],
 };

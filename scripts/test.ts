@@ -1,38 +1,37 @@
-import type { StackPorts } from '../dev/addresses';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
 import { requireChromium } from '../test/stack/prerequisites';
-import { startTestStack } from '../test/stack/testStack';
-import { findMissingIndexes } from './support/missingIndexes';
-import { runScript, succeeds } from './support/runScript';
+import { runScript } from './support/runScript';
 
-// In a run this short, Java's optimising compiler costs the Firestore emulator more than it saves.
-const QUICK_JAVA = '-XX:TieredStopAtLevel=1 -XX:ReservedCodeCacheSize=128m';
+// These even out the two lanes. They call the most functions, which Jest has started by then.
+const SPECS_AFTER_JEST = '(accountDeletion|moderation|points|unlock|work)\\.spec';
 
-async function hasEveryIndex(ports: StackPorts): Promise<boolean> {
-  const missing = await findMissingIndexes(ports);
-  missing.forEach(index => console.error(`✘ firestore/ lacks the index ${JSON.stringify(index)}`));
-  if (missing.length === 0) {
-    console.log('✓ Every query that the tests ran has its index in firestore/.');
+async function lanePasses(name: string, args: string[], env: object = {}): Promise<boolean> {
+  const lane = spawn(
+    process.execPath,
+    ['--import', 'tsx', 'scripts/testLane.ts', `--output=.local/playwright/${name}`, ...args],
+    { env: { ...process.env, ...env }, stdio: ['ignore', 'pipe', 'pipe'] },
+  );
+  for (const output of [lane.stdout, lane.stderr]) {
+    createInterface(output).on('line', line => console.log(`${name}│ ${line}`));
   }
-  return missing.length === 0;
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, () => lane.kill());
+  }
+  await once(lane, 'close');
+  return lane.exitCode === 0;
 }
 
+// Tests that share a database run one at a time and leave a core idle, so two stacks run at once.
 runScript(async () => {
-  // Stays set if a signal ends the run.
-  process.exitCode = 1;
   requireChromium();
-  process.env.JAVA_TOOL_OPTIONS = `${QUICK_JAVA} ${process.env.JAVA_TOOL_OPTIONS ?? ''}`;
-  const stack = await startTestStack('production');
-  // Building the app has set this to production.
-  process.env.NODE_ENV = 'test';
-  try {
-    // One at a time: the tests share the emulators, and some need the database empty.
-    const results = [
-      await succeeds('jest', ['--coverage']),
-      await succeeds('playwright', ['test']),
-      await hasEveryIndex(stack.ports),
-    ];
-    process.exitCode = results.every(Boolean) ? 0 : 1;
-  } finally {
-    await stack.stop();
-  }
+  const results = await Promise.all([
+    lanePasses('1', ['--jest', '--grep', SPECS_AFTER_JEST]),
+    lanePasses('2', ['--grep-invert', SPECS_AFTER_JEST], { MEGURI_TEST_DIR: '.local/test-2' }),
+  ]);
+  results.forEach((passed, index) => {
+    console.log(passed ? `✓ Lane ${index + 1} passed.` : `✘ Lane ${index + 1} failed.`);
+  });
+  process.exitCode = results.every(Boolean) ? 0 : 1;
 });
