@@ -17,7 +17,8 @@ async function lanePasses(name: string, args: string[], env: object = {}): Promi
     createInterface(output).on('line', line => console.log(`${name}│ ${line}`));
   }
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => lane.kill());
+    // On SIGTERM, Vite ends the lane before its emulators have stopped.
+    process.on(signal, () => lane.kill('SIGINT'));
   }
   await once(lane, 'close');
   return lane.exitCode === 0;
