@@ -8,7 +8,7 @@ export const feed = {
   },
   emptyTag: {
     en: 'There are no other works to show with this tag.',
-    ja: 'このタグで表示できる作品は、ほかにありません。',
+    ja: 'このタグで表示できる作品は、\nほかにありません。',
   },
   post: { en: 'Post a work', ja: '作品を投稿する' },
   end: { en: 'You have come full circle.', ja: 'ひとめぐりしました。' },
