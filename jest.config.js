@@ -34,7 +34,7 @@ module.exports = {
     '!**/*.d.ts',
   ],
   coverageReporters: ['text-summary'],
-  coverageThreshold: { global: { statements: 84, branches: 75, functions: 81, lines: 84 } },
+  coverageThreshold: { global: { statements: 89, branches: 83, functions: 85, lines: 89 } },
   projects: [
     {
       ...common,
